@@ -1,0 +1,5 @@
+export * from './city-table';
+export * from './nearest-city';
+export * from './saved-location';
+export * from './search-cities';
+export * from './search-index';

@@ -1,0 +1,48 @@
+import {
+  CalendarDate,
+  IslamicCivilCalendar,
+  IslamicUmalquraCalendar,
+} from '@internationalized/date';
+
+import { MONTHS_PER_YEAR } from '../time';
+
+const FIRST_UMM_AL_QURA_YEAR = 1356;
+const LAST_UMM_AL_QURA_YEAR = 1500;
+
+const EPOCH_JULIAN_DAY = 2_440_588;
+const HIJRA_EPOCH_DAY = -492_148;
+const MEAN_MONTH_DAYS = 10_631 / 360;
+
+const ummAlQuraCalendar = new IslamicUmalquraCalendar();
+const tabularCalendar = new IslamicCivilCalendar();
+
+// The library takes tens of microseconds per conversion, so each month is converted once.
+const monthStartCache = new Map<number, number>();
+
+export function isUmmAlQuraYear(year: number): boolean {
+  return year >= FIRST_UMM_AL_QURA_YEAR && year <= LAST_UMM_AL_QURA_YEAR;
+}
+
+/** Returns the unadjusted first epoch day of the month with index `year * 12 + month - 1`. */
+export function getHijriMonthStart(monthIndex: number): number {
+  const cachedEpochDay = monthStartCache.get(monthIndex);
+  if (cachedEpochDay !== undefined) {
+    return cachedEpochDay;
+  }
+  const year = Math.floor(monthIndex / MONTHS_PER_YEAR);
+  const calendar = isUmmAlQuraYear(year) ? ummAlQuraCalendar : tabularCalendar;
+  const firstDay = new CalendarDate(calendar, year, (monthIndex % MONTHS_PER_YEAR) + 1, 1);
+  const epochDay = calendar.toJulianDay(firstDay) - EPOCH_JULIAN_DAY;
+  monthStartCache.set(monthIndex, epochDay);
+  return epochDay;
+}
+
+/** Returns the index of the unadjusted month that contains `epochDay`. */
+export function findHijriMonthIndex(epochDay: number): number {
+  // A real month starts within 3 days of the mean month, so the estimate is off by at most 1.
+  const estimate = MONTHS_PER_YEAR + Math.floor((epochDay - HIJRA_EPOCH_DAY) / MEAN_MONTH_DAYS);
+  if (getHijriMonthStart(estimate) > epochDay) {
+    return estimate - 1;
+  }
+  return getHijriMonthStart(estimate + 1) <= epochDay ? estimate + 1 : estimate;
+}

@@ -1,0 +1,3 @@
+export * from './digits';
+export * from './language';
+export * from './search-text';

@@ -1,0 +1,24 @@
+import moment from 'moment-timezone';
+
+// Offsets come from bundled IANA data: Hermes's Intl reads the phone's rules, which can be outdated.
+
+export function isKnownTimeZone(timeZone: string): boolean {
+  return moment.tz.zone(timeZone) !== null;
+}
+
+/** Returns the minutes by which `timeZone` is ahead of UTC at `epochMs`. */
+export function getUtcOffsetMinutes(epochMs: number, timeZone: string): number {
+  const zone = moment.tz.zone(timeZone);
+  if (zone === null) {
+    throw new RangeError(`timeZone must be an IANA identifier, received "${timeZone}"`);
+  }
+  // moment-timezone uses the POSIX sign. Subtracting from 0 avoids returning -0.
+  return 0 - zone.utcOffset(epochMs);
+}
+
+/** Returns whether two identifiers have the same transitions, as `Asia/Calcutta` and `Asia/Kolkata` do. */
+export function areTimeZonesEquivalent(firstTimeZone: string, secondTimeZone: string): boolean {
+  const firstZone = moment.tz.zone(firstTimeZone);
+  // A linked zone shares its target's arrays.
+  return firstZone !== null && firstZone.untils === moment.tz.zone(secondTimeZone)?.untils;
+}
