@@ -1,0 +1,9 @@
+import type { HapticsService } from '../../src/services';
+
+export class FakeHaptics implements HapticsService {
+  readonly playedEffects: string[] = [];
+
+  playSelection = (): void => {
+    this.playedEffects.push('selection');
+  };
+}

@@ -1,0 +1,3 @@
+export interface HapticsService {
+  playSelection: () => void;
+}
