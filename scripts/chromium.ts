@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+function findChromiumPath(): string {
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  if (executablePath === undefined) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  // Skia needs WebGL, which a machine without a GPU gets from SwiftShader.
+  return { executablePath: findChromiumPath(), args: ['--enable-unsafe-swiftshader'] };
+}

@@ -1,0 +1,5 @@
+// Metro turns an imported asset into its numeric module id.
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

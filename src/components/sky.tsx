@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import type { PrayerTimeName } from '../domain/prayer';
+import { GradientFill, StarField } from '../ui';
+
+interface SkyStyle {
+  colors: readonly [top: string, middle: string, bottom: string];
+  hasStars: boolean;
+}
+
+/** The sky from each time until the next. */
+export const SKIES: Record<PrayerTimeName, SkyStyle> = {
+  fajr: { colors: ['#141B4D', '#4A4287', '#E39A86'], hasStars: true },
+  sunrise: { colors: ['#1B4F86', '#2F6F9F', '#F0C58E'], hasStars: false },
+  dhuhr: { colors: ['#0F4C8A', '#2374B0', '#6DB6D9'], hasStars: false },
+  asr: { colors: ['#5E3418', '#96591F', '#E3A857'], hasStars: false },
+  maghrib: { colors: ['#171A45', '#47306B', '#B0566A'], hasStars: true },
+  isha: { colors: ['#060A1C', '#111936', '#26346B'], hasStars: true },
+};
+
+export const SKY_COLOR_OFFSETS = [0, 0.58, 1];
+
+/** Fills its parent with the sky that follows the time `period`. */
+export function Sky({ period }: { period: PrayerTimeName }): ReactNode {
+  const { colors, hasStars } = SKIES[period];
+  return (
+    <>
+      <GradientFill colors={colors} offsets={SKY_COLOR_OFFSETS} />
+      {hasStars && <StarField />}
+    </>
+  );
+}

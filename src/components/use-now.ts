@@ -1,0 +1,50 @@
+import { useIsFocused } from 'expo-router';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+
+import { getLocalDate, type IsoDate, MS_PER_MINUTE } from '../domain/time';
+import { useServices } from '../services';
+import { useIsForeground } from '../storage';
+
+/** Returns whether the screen is focused and the app is in the foreground. */
+export function useIsScreenVisible(): boolean {
+  const isFocused = useIsFocused();
+  return useIsForeground() && isFocused;
+}
+
+/** Reads the clock at each multiple of `intervalMs`, and renders again only if the result changed. */
+function useClockValue<Value extends string | number>(
+  intervalMs: number,
+  selectValue: (now: Date) => Value,
+): Value {
+  const { clock } = useServices();
+  const isVisible = useIsScreenVisible();
+  const subscribeToTicks = useCallback(
+    (onTick: () => void) => {
+      let timeoutId: ReturnType<typeof setTimeout> | undefined;
+      function scheduleTick(): void {
+        const delayMs = intervalMs - (clock.getNow().getTime() % intervalMs);
+        timeoutId = setTimeout(() => {
+          scheduleTick();
+          onTick();
+        }, delayMs);
+      }
+      if (isVisible) {
+        scheduleTick();
+      }
+      return () => clearTimeout(timeoutId);
+    },
+    [clock, intervalMs, isVisible],
+  );
+  return useSyncExternalStore(subscribeToTicks, () => selectValue(clock.getNow()));
+}
+
+/** Returns the current instant, rounded down to `intervalMs`. It ticks only while the screen is visible. */
+export function useNow(intervalMs: number = MS_PER_MINUTE): Date {
+  const tickIndex = useClockValue(intervalMs, (now) => Math.floor(now.getTime() / intervalMs));
+  return useMemo(() => new Date(tickIndex * intervalMs), [tickIndex, intervalMs]);
+}
+
+/** Returns the current date in `timeZone`. */
+export function useToday(timeZone: string): IsoDate {
+  return useClockValue(MS_PER_MINUTE, (now) => getLocalDate(now, timeZone));
+}

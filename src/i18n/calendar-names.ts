@@ -1,0 +1,46 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+import type { CalendarSystem } from '../domain/calendar';
+
+export const MONTH_NAMES: Record<CalendarSystem, MessageDescriptor[]> = {
+  hijri: [
+    msg`Muharram`,
+    msg`Safar`,
+    msg`Rabi’ al-Awwal`,
+    msg`Rabi’ al-Akhir`,
+    msg`Jumada al-Ula`,
+    msg`Jumada al-Akhirah`,
+    msg`Rajab`,
+    msg`Sha’ban`,
+    msg`Ramadan`,
+    msg`Shawwal`,
+    msg`Dhul-Qi’dah`,
+    msg`Dhul-Hijjah`,
+  ],
+  gregorian: [
+    msg`January`,
+    msg`February`,
+    msg`March`,
+    msg`April`,
+    msg`May`,
+    msg`June`,
+    msg`July`,
+    msg`August`,
+    msg`September`,
+    msg`October`,
+    msg`November`,
+    msg`December`,
+  ],
+};
+
+/** Indexed by `Weekday`. */
+export const WEEKDAY_NAMES: MessageDescriptor[] = [
+  msg`Sunday`,
+  msg`Monday`,
+  msg`Tuesday`,
+  msg`Wednesday`,
+  msg`Thursday`,
+  msg`Friday`,
+  msg`Saturday`,
+];

@@ -1,0 +1,5 @@
+export * from './activate-language';
+export * from './formatter';
+export * from './language-provider';
+export * from './method-names';
+export * from './prayer-names';

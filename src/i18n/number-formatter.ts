@@ -1,0 +1,39 @@
+import { convertToArabicDigits, type DigitSet } from '../domain/text';
+
+export interface NumberFormatter {
+  /** Converts the Latin digits in `text` to the user's digit set. */
+  formatDigits: (text: string) => string;
+  /** Rounds to at most `maxFractionDigits`, with no grouping separator. */
+  formatNumber: (value: number, maxFractionDigits?: number) => string;
+  /** Returns "+2", "0" or "−2". */
+  formatSignedNumber: (value: number) => string;
+  formatDegrees: (degrees: number, maxFractionDigits?: number) => string;
+}
+
+const ARABIC_DECIMAL_SEPARATOR = '٫';
+// Keeps the sign to the left of the digits in a right-to-left paragraph.
+const LEFT_TO_RIGHT_MARK = '\u200E';
+
+export function createNumberFormatter(digitSet: DigitSet): NumberFormatter {
+  function formatDigits(text: string): string {
+    return digitSet === 'arabic' ? convertToArabicDigits(text) : text;
+  }
+
+  function formatNumber(value: number, maxFractionDigits = 0): string {
+    const text = formatDigits(String(Number(value.toFixed(maxFractionDigits))));
+    return digitSet === 'arabic' ? text.replace('.', ARABIC_DECIMAL_SEPARATOR) : text;
+  }
+
+  function formatSignedNumber(value: number): string {
+    const magnitude = formatNumber(Math.abs(value));
+    const sign = value > 0 ? '+' : '−';
+    return value === 0 ? magnitude : LEFT_TO_RIGHT_MARK + sign + magnitude;
+  }
+
+  return {
+    formatDigits,
+    formatNumber,
+    formatSignedNumber,
+    formatDegrees: (degrees, maxFractionDigits) => `${formatNumber(degrees, maxFractionDigits)}°`,
+  };
+}

@@ -1,0 +1,105 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '../text';
+import { RADIUS, SIZE, SPACING } from '../theme/metrics';
+import { createStylesHook, useTheme } from '../theme/theme';
+import { useSheetMotion } from './use-sheet-motion';
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called for the scrim, a downward drag, Android's back button and VoiceOver's escape gesture. */
+  onClose: () => void;
+  title: string;
+  /** Replaces the default heading; `title` still names the dialog for screen readers. */
+  header?: ReactNode;
+  children: ReactNode;
+}
+
+/** iOS cannot present a modal while a sibling is closing: change one sheet's content, never chain two. */
+export function Sheet({ isOpen, onClose, title, header, children }: SheetProps): ReactNode {
+  const { t } = useLingui();
+  const { direction } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isMounted, dragGesture, scrimStyle, panelStyle } = useSheetMotion(isOpen, onClose);
+  if (!isMounted) {
+    return null;
+  }
+  return (
+    <Modal
+      aria-label={title}
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      statusBarTranslucent
+      transparent
+    >
+      {/* A modal is a separate native root, so it needs its own gesture root and direction. */}
+      <GestureHandlerRootView style={[styles.fill, { direction }]}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+          <Pressable role="button" aria-label={t`Close`} onPress={onClose} style={styles.fill} />
+        </Animated.View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
+        >
+          <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.handle} />
+                {header ?? (
+                  <Text role="heading" variant="headline">
+                    {title}
+                  </Text>
+                )}
+              </View>
+            </GestureDetector>
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: insets.bottom + SPACING.lg },
+              ]}
+              keyboardShouldPersistTaps="handled"
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  fill: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    width: '100%',
+    maxWidth: SIZE.maxContentWidth,
+    flexShrink: 1,
+    borderTopStartRadius: RADIUS.sheet,
+    borderTopEndRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
+  handle: {
+    width: 36,
+    height: 5,
+    alignSelf: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.border,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
+}));

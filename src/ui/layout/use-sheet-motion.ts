@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+import type { ViewStyle } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  type AnimatedStyle,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { TRANSITION_MS } from '../theme/metrics';
+
+const DISMISS_DISTANCE = 80;
+const DISMISS_VELOCITY = 800;
+const SPRING = { duration: 250, dampingRatio: 1 };
+
+interface SheetMotion {
+  /** Stays true until the closing transition ends. */
+  isMounted: boolean;
+  dragGesture: PanGesture;
+  scrimStyle: AnimatedStyle<ViewStyle>;
+  panelStyle: AnimatedStyle<ViewStyle>;
+}
+
+/** Reanimated skips these transitions when the system's Reduce Motion is on. */
+export function useSheetMotion(isOpen: boolean, onClose: () => void): SheetMotion {
+  const [isMounted, setIsMounted] = useState(isOpen);
+  const openFraction = useSharedValue(0);
+  const dragDistance = useSharedValue(0);
+  if (isOpen && !isMounted) {
+    setIsMounted(true);
+  }
+
+  useEffect(() => {
+    if (isOpen) {
+      dragDistance.set(0);
+      openFraction.set(withSpring(1, SPRING));
+      return;
+    }
+    openFraction.set(withTiming(0, { duration: TRANSITION_MS }));
+    const timeoutId = setTimeout(() => setIsMounted(false), TRANSITION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isOpen, openFraction, dragDistance]);
+
+  const dragGesture = Gesture.Pan()
+    .onChange(({ translationY }) => dragDistance.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) {
+        scheduleOnRN(onClose);
+      } else {
+        dragDistance.set(withSpring(0, SPRING));
+      }
+    });
+
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
+  const panelStyle = useAnimatedStyle<ViewStyle>(() => ({
+    transform: [
+      { translateY: `${100 * (1 - openFraction.get())}%` },
+      { translateY: dragDistance.get() },
+    ],
+  }));
+  return { isMounted, dragGesture, scrimStyle, panelStyle };
+}
