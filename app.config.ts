@@ -1,0 +1,61 @@
+import type { ExpoConfig } from 'expo/config';
+
+import englishLocale from './assets/locales/en.json';
+import packageManifest from './package.json';
+
+const APPLICATION_ID = 'app.islamicprayercalendar';
+const BRAND_COLOR = '#07392E';
+
+const purposeStrings = englishLocale.ios;
+
+const config: ExpoConfig = {
+  name: 'Islamic Prayer Calendar',
+  slug: 'islamic-prayer-calendar',
+  scheme: 'prayercalendar',
+  version: packageManifest.version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  locales: { ar: './assets/locales/ar.json', en: './assets/locales/en.json' },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-localization', { supportedLocales: ['ar', 'en'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: purposeStrings.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: purposeStrings.NSMotionUsageDescription,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
+  ],
+};
+
+export default config;

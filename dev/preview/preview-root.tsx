@@ -1,0 +1,24 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { AppRuntime } from '../../src/runtime/create-app-runtime';
+import { Root } from '../../src/runtime/root';
+
+/** react-native-web resolves start and end styles from the `dir` prop, not the `direction` style. */
+export function PreviewRoot({ runtime }: { runtime: AppRuntime }): ReactNode {
+  const language = useStore(runtime.stores.settings, (settings) => settings.language);
+  const dir = language === 'ar' ? 'rtl' : 'ltr';
+  useLayoutEffect(() => {
+    Object.assign(document.documentElement, { dir, lang: language });
+  }, [dir, language]);
+  return (
+    <View style={styles.root} {...{ dir }}>
+      <Root runtime={runtime} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import { registerRootComponent } from 'expo';
+import * as v from 'valibot';
+
+import { LANGUAGES } from '../../src/domain/text';
+import { createAppRuntime } from '../../src/runtime/create-app-runtime';
+import { createStores, type Settings } from '../../src/storage';
+import { SCENARIOS } from '../scenarios';
+import { createScenarioServices, type Scenarios } from '../scenarios/scenario';
+import type { FakeServices } from '../stand-ins';
+import { createBrowserServices } from './browser-services';
+import { emulateFontScale } from './font-scale';
+import { PreviewRoot } from './preview-root';
+
+declare global {
+  interface Window {
+    /** Read by `npm run screenshots`. */
+    previewScenarios?: Scenarios;
+  }
+}
+
+const parametersSchema = v.object({
+  scenario: v.optional(v.picklist(Object.keys(SCENARIOS))),
+  language: v.optional(v.picklist(LANGUAGES)),
+  theme: v.optional(v.picklist(['light', 'dark'])),
+  fontScale: v.optional(v.pipe(v.string(), v.toNumber())),
+});
+
+function createServices(
+  scenarioName: string | undefined,
+  settings: Partial<Settings>,
+): FakeServices {
+  const scenario = SCENARIOS[scenarioName ?? ''];
+  if (scenario === undefined) {
+    const services = createBrowserServices();
+    createStores(services).settings.updateState(settings);
+    return services;
+  }
+  const url = new URL(scenario.path ?? location.pathname, location.origin);
+  new URLSearchParams(location.search).forEach((value, name) => url.searchParams.set(name, value));
+  history.replaceState(null, '', url);
+  return createScenarioServices({ ...scenario, settings: { ...scenario.settings, ...settings } });
+}
+
+export function startPreview(): void {
+  window.previewScenarios = SCENARIOS;
+  const parameters = v.safeParse(
+    parametersSchema,
+    Object.fromEntries(new URLSearchParams(location.search)),
+  );
+  if (!parameters.success) {
+    document.body.innerText = v.summarize(parameters.issues);
+    return;
+  }
+  const { scenario, language, theme, fontScale } = parameters.output;
+  if (fontScale !== undefined) {
+    emulateFontScale(fontScale);
+  }
+  const services = createServices(scenario, {
+    ...(language && { language }),
+    ...(theme && { appearance: theme }),
+  });
+  services.logger.logError = console.warn;
+  const runtime = createAppRuntime(services);
+  registerRootComponent(() => <PreviewRoot runtime={runtime} />);
+}

@@ -1,0 +1,32 @@
+import { useLingui } from '@lingui/react/macro';
+import { Tabs } from 'expo-router/js-tabs';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
+import type { ReactNode } from 'react';
+
+import { TabBar, useTheme } from '../../../ui';
+
+export default function TabsLayout(): ReactNode {
+  const { t } = useLingui();
+  const { colors } = useTheme();
+  const tabs = [
+    { name: 'index', label: t`Home`, icon: MosqueIcon },
+    { name: 'settings', label: t`Settings`, icon: GearSixIcon },
+  ];
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          tabs={tabs}
+          selectedName={state.routes[state.index]?.name}
+          onSelect={(name) => navigation.navigate(name)}
+        />
+      )}
+    >
+      {tabs.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,33 @@
+import { LocaleProvider, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { WriteFailureNotice } from '../features/errors';
+import { useIsSetupComplete, useSetting } from '../storage';
+import { ToastProvider, useStackOptions, useTheme } from '../ui';
+
+export { ErrorScreen as ErrorBoundary } from '../features/errors';
+
+export default function RootLayout(): ReactNode {
+  const { direction } = useTheme();
+  const screenOptions = useStackOptions();
+  const isSetupComplete = useIsSetupComplete();
+  const hasLocation = useSetting('location') !== null;
+  return (
+    <LocaleProvider direction={direction}>
+      <ToastProvider>
+        <Stack screenOptions={screenOptions}>
+          <Stack.Protected guard={isSetupComplete}>
+            <Stack.Screen name="(main)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isSetupComplete}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+          <Stack.Protected guard={hasLocation}>
+            <Stack.Screen name="method" />
+          </Stack.Protected>
+        </Stack>
+        <WriteFailureNotice />
+      </ToastProvider>
+    </LocaleProvider>
+  );
+}

@@ -1,0 +1,62 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { calculatePrayerDay, listPrayerTimes, type PrayerTime } from '../../domain/prayer';
+import { addDays, type IsoDate } from '../../domain/time';
+import { useIsForeground, useSavedLocation, useSetting } from '../../storage';
+import { Card, Divider, SwipeArea } from '../../ui';
+import { DayNotes } from './day-notes';
+import { DayStepper } from './day-stepper';
+import { PrayerRow, type PrayerRowStatus } from './prayer-row';
+import type { HomeState } from './use-home-state';
+
+/** The times of the next prayer's day, or of the day that the user stepped to. */
+export function DayTimes({ now, today, period: { next } }: HomeState): ReactNode {
+  const { t } = useLingui();
+  const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
+  // A user who returns to the app must not take another day's times for today's.
+  if (!useIsForeground() && selectedDate !== null) {
+    setSelectedDate(null);
+  }
+  const date = selectedDate ?? next.day.date;
+  const day = calculatePrayerDay(date, useSavedLocation(), useSetting('prayer'));
+
+  function stepDate(dayCount: number): void {
+    const steppedDate = addDays(date, dayCount);
+    setSelectedDate(steppedDate === next.day.date ? null : steppedDate);
+  }
+
+  function getStatus({ name, instant }: PrayerTime): PrayerRowStatus {
+    if (date === next.day.date && name === next.name) {
+      return 'next';
+    }
+    return instant <= now ? 'past' : 'upcoming';
+  }
+
+  return (
+    <>
+      <Card>
+        <DayStepper
+          date={date}
+          today={today}
+          onStep={stepDate}
+          onReset={date === next.day.date ? undefined : () => setSelectedDate(null)}
+        />
+        <Divider />
+        <SwipeArea onSwipe={stepDate} testID="day-swipe">
+          <View role="list" aria-label={t`Prayer times`} style={styles.list}>
+            {listPrayerTimes(day).map((time) => (
+              <PrayerRow key={time.name} time={time} status={getStatus(time)} />
+            ))}
+          </View>
+        </SwipeArea>
+      </Card>
+      <DayNotes day={day} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: 6 },
+});

@@ -1,0 +1,99 @@
+import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
+import { type ReactNode, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Circle, Defs, Path, RadialGradient, Stop, Svg } from 'react-native-svg';
+
+import {
+  HILLS_PATH,
+  MOSQUE_COLORS,
+  MOSQUE_HEIGHT,
+  MOSQUE_PATH,
+  MOSQUE_WINDOWS_PATH,
+} from '../../components';
+import { LANGUAGE_NAMES } from '../../i18n';
+import { useSetting, useStores } from '../../storage';
+import { Button, RADIUS, SIZE, SPACING } from '../../ui';
+
+// Continues behind the panel's rounded corners.
+const GROUND_HEIGHT = RADIUS.sheet + 14;
+const SCENE_HEIGHT = MOSQUE_HEIGHT + GROUND_HEIGHT;
+// On a wider screen the scene is enlarged.
+const MAX_SCENE_WIDTH = 480;
+const CRESCENT_COLOR = '#FFF3D1';
+const CRESCENT_PATH = 'M-9 -22A23.5 23.5 0 1 0 19 15A26 26 0 0 1 -9 -22Z';
+
+export function MosqueScene({ hasCrescent }: { hasCrescent: boolean }): ReactNode {
+  const { width } = useSafeAreaFrame();
+  const scale = Math.max(width / MAX_SCENE_WIDTH, 1);
+  const sceneWidth = width / scale;
+  return (
+    <View style={styles.scene}>
+      {hasCrescent && <Crescent />}
+      <View aria-hidden style={styles.mosque}>
+        <Svg
+          width={width}
+          height={SCENE_HEIGHT * scale}
+          viewBox={`${-sceneWidth / 2} ${-MOSQUE_HEIGHT} ${sceneWidth} ${SCENE_HEIGHT}`}
+        >
+          <Path d={HILLS_PATH} fill={MOSQUE_COLORS.hills} opacity={0.5} />
+          <Path d={MOSQUE_PATH} fill={MOSQUE_COLORS.silhouette} />
+          <Path d={MOSQUE_WINDOWS_PATH} fill={MOSQUE_COLORS.windows} />
+          <Path
+            d={`M${-sceneWidth / 2} -1h${sceneWidth}V${GROUND_HEIGHT}h${-sceneWidth}Z`}
+            fill={MOSQUE_COLORS.silhouette}
+          />
+        </Svg>
+      </View>
+      <LanguageSwitch />
+    </View>
+  );
+}
+
+function Crescent(): ReactNode {
+  const glowId = useId();
+  return (
+    <View aria-hidden style={styles.crescent}>
+      <Svg width="100%" height="100%" viewBox="-50 -50 100 100">
+        <Defs>
+          <RadialGradient id={glowId}>
+            <Stop offset={0} stopColor={CRESCENT_COLOR} stopOpacity={0.2} />
+            <Stop offset={1} stopColor={CRESCENT_COLOR} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Circle cx={-6} cy={6} r={44} fill={`url(#${glowId})`} />
+        <Path d={CRESCENT_PATH} fill={CRESCENT_COLOR} />
+      </Svg>
+    </View>
+  );
+}
+
+function LanguageSwitch(): ReactNode {
+  const { settings } = useStores();
+  const language = useSetting('language') === 'ar' ? 'en' : 'ar';
+  return (
+    <View style={styles.languageSwitch}>
+      <Button
+        label={LANGUAGE_NAMES[language]}
+        icon={TranslateIcon}
+        variant="neutral"
+        isCompact
+        onPress={() => settings.updateState({ language })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SIZE.row },
+  mosque: { marginBottom: -RADIUS.sheet },
+  crescent: {
+    position: 'absolute',
+    top: '12%',
+    start: '26%',
+    height: '25%',
+    maxHeight: 140,
+    aspectRatio: 1,
+  },
+  languageSwitch: { position: 'absolute', top: SPACING.xs, end: SIZE.screenMargin },
+});

@@ -1,0 +1,90 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MOSQUE_COLORS, Sky } from '../../components';
+import { getElement } from '../../domain/math';
+import type { PrayerTimeName } from '../../domain/prayer';
+import { useFormatter } from '../../i18n';
+import { createStylesHook, HeroScreen, RADIUS, SPACING, Text } from '../../ui';
+import { MosqueScene } from './mosque-scene';
+
+const STEP_SKIES: PrayerTimeName[] = ['fajr', 'sunrise', 'maghrib'];
+const DOT_SIZE = 6;
+
+interface StepLayoutProps {
+  stepIndex: number;
+  title: string;
+  message: string;
+  children: ReactNode;
+}
+
+export function StepLayout({ stepIndex, title, message, children }: StepLayoutProps): ReactNode {
+  const styles = useStyles();
+  const skyPeriod = getElement(STEP_SKIES, stepIndex);
+  return (
+    <HeroScreen
+      backdrop={<Sky period={skyPeriod} />}
+      overscrollColor={MOSQUE_COLORS.silhouette}
+      hero={<MosqueScene hasCrescent={skyPeriod !== 'sunrise'} />}
+      flexiblePart="hero"
+    >
+      <StepIndicator stepIndex={stepIndex} />
+      <View style={styles.introduction}>
+        <Text role="heading" variant="title" isCentered style={styles.title}>
+          {title}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {message}
+        </Text>
+      </View>
+      <View style={styles.content}>{children}</View>
+    </HeroScreen>
+  );
+}
+
+function StepIndicator({ stepIndex }: { stepIndex: number }): ReactNode {
+  const { t } = useLingui();
+  const { formatNumber } = useFormatter();
+  const styles = useStyles();
+  const stepNumber = formatNumber(stepIndex + 1);
+  const stepCount = formatNumber(STEP_SKIES.length);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t`Step ${stepNumber} of ${stepCount}`}
+      style={styles.indicator}
+    >
+      {STEP_SKIES.map((sky, index) => (
+        <View key={sky} style={[styles.dot, index === stepIndex && styles.currentDot]} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  introduction: {
+    width: '100%',
+    maxWidth: 340,
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    paddingBottom: SPACING.lg,
+  },
+  title: { paddingHorizontal: SPACING.xxl },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.sm },
+  indicator: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: DOT_SIZE,
+    paddingVertical: SPACING.xs,
+  },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.textSecondary,
+    opacity: 0.3,
+  },
+  currentDot: { width: 22, backgroundColor: colors.primary, opacity: 1 },
+}));

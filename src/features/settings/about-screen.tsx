@@ -1,0 +1,99 @@
+import { useLingui } from '@lingui/react/macro';
+import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import appIcon from '../../../assets/images/splash-icon.png';
+import packageManifest from '../../../package.json';
+import { useOpenLink } from '../../components';
+import { useFormatter } from '../../i18n';
+import {
+  BRAND_COLORS,
+  GradientFill,
+  LinkRow,
+  RADIUS,
+  Row,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+  Section,
+  SPACING,
+  StarPattern,
+  Text,
+  ThemeProvider,
+} from '../../ui';
+import { CREDITS } from './credits';
+
+export function AboutScreen(): ReactNode {
+  const { t } = useLingui();
+  const { openUrl } = useOpenLink();
+  return (
+    <Screen>
+      <ScreenHeader title={t`About and privacy`} />
+      <ScreenScrollView>
+        <AppIdentity />
+        <Section title={t`Privacy`}>
+          <RowGroup>
+            <Row
+              icon={EyeSlashIcon}
+              title={t`No ads, no tracking, no account`}
+              subtitle={t`The app collects nothing about you.`}
+            />
+            <Row
+              icon={MapPinIcon}
+              title={t`Your location stays on your phone`}
+              subtitle={t`Prayer times and city names are worked out offline.`}
+            />
+            <Row
+              icon={DeviceMobileIcon}
+              title={t`Your data stays on your phone`}
+              subtitle={t`It is left out of cloud backups too.`}
+            />
+          </RowGroup>
+        </Section>
+        <Section title={t`Data and credits`}>
+          <RowGroup>
+            {CREDITS.map(({ subject, source, url }) => (
+              <LinkRow
+                key={url}
+                title={t(subject)}
+                subtitle={source}
+                onPress={() => openUrl(url)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+function AppIdentity(): ReactNode {
+  const { t } = useLingui();
+  const version = useFormatter().formatDigits(packageManifest.version);
+  return (
+    <ThemeProvider scheme="overlay">
+      <View accessible style={styles.identity}>
+        <GradientFill colors={[BRAND_COLORS.deepGreen, BRAND_COLORS.green]} />
+        <StarPattern color={BRAND_COLORS.gold} opacity={0.16} />
+        <Image aria-hidden source={appIcon} style={styles.icon} />
+        <Text variant="headline" isCentered>{t`Islamic Prayer Calendar`}</Text>
+        <Text variant="caption" color="textSecondary" isCentered>{t`Version ${version}`}</Text>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {
+    overflow: 'hidden',
+    marginBottom: SPACING.sm,
+    padding: SPACING.xl,
+    borderRadius: RADIUS.card,
+    backgroundColor: BRAND_COLORS.green,
+  },
+  icon: { width: 88, height: 88, alignSelf: 'center', marginBottom: SPACING.sm },
+});

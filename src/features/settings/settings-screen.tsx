@@ -1,0 +1,56 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import type { ReactNode } from 'react';
+
+import { LinkRow, RowGroup, Screen, ScreenScrollView, Section, TabHeader } from '../../ui';
+import {
+  AsrSchoolRow,
+  CorrectionsRow,
+  HighLatitudeRow,
+  LocationRow,
+  MethodRow,
+} from './calculation-rows';
+import { HijriAdjustmentRow } from './calendar-rows';
+import { AppearanceRow, DigitsRow, LanguageRow, TimeFormatRow } from './display-rows';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Screen>
+      <TabHeader title={t`Settings`} />
+      <ScreenScrollView>
+        <Section title={t`Prayer times`}>
+          <RowGroup>
+            <LocationRow />
+            <MethodRow />
+            <AsrSchoolRow />
+            <HighLatitudeRow />
+            <CorrectionsRow />
+          </RowGroup>
+        </Section>
+        <Section title={t`Calendar`}>
+          <RowGroup>
+            <HijriAdjustmentRow />
+          </RowGroup>
+        </Section>
+        <Section title={t`Display`}>
+          <RowGroup>
+            <LanguageRow />
+            <DigitsRow />
+            <TimeFormatRow />
+            <AppearanceRow />
+          </RowGroup>
+        </Section>
+        <RowGroup>
+          <LinkRow
+            icon={InfoIcon}
+            title={t`About and privacy`}
+            onPress={() => router.push('/settings/about')}
+            testID="about"
+          />
+        </RowGroup>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { LanguageProvider } from '../i18n';
+import { ServicesContext } from '../services';
+import { StoresContext, useSetting } from '../storage';
+import { COLOR_SCHEMES, ThemeProvider } from '../ui';
+import type { RuntimeContext } from './runtime-context';
+
+interface AppProvidersProps {
+  runtime: RuntimeContext;
+  children: ReactNode;
+}
+
+export function AppProviders({ runtime, children }: AppProvidersProps): ReactNode {
+  return (
+    <ServicesContext value={runtime.services}>
+      <StoresContext value={runtime.stores}>
+        <LanguageProvider i18n={runtime.i18n}>
+          <AppearanceProvider>
+            <KeyboardProvider>{children}</KeyboardProvider>
+          </AppearanceProvider>
+        </LanguageProvider>
+      </StoresContext>
+    </ServicesContext>
+  );
+}
+
+/** Sets the direction by style, since `I18nManager.forceRTL` needs a restart. */
+function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const appearance = useSetting('appearance');
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const direction = useSetting('language') === 'ar' ? 'rtl' : 'ltr';
+  return (
+    <ThemeProvider scheme={scheme} direction={direction}>
+      <GestureHandlerRootView
+        style={[styles.root, { direction, backgroundColor: COLOR_SCHEMES[scheme].background }]}
+      >
+        {children}
+      </GestureHandlerRootView>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

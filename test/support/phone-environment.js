@@ -1,0 +1,13 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const loadCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+
+// Loaded once per worker. Skia's own Jest environment compiles it again for every test file.
+const canvasKitPromise = loadCanvasKit();
+
+/** React Native's environment, plus the `CanvasKit` global that Skia's Jest setup draws with. */
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.CanvasKit = await canvasKitPromise;
+  }
+};
