@@ -6,9 +6,9 @@ async function listProblems(): Promise<string[]> {
   const config = getConfig();
   const problems: string[] = [];
   for (const catalog of await getCatalogs(config)) {
-    const sourceMessages = await catalog.collect();
+    const sourceMessages = (await catalog.collect()) ?? {};
     for (const locale of config.locales) {
-      const entries = (await catalog.read(locale)) ?? {};
+      const entries = await catalog.read(locale);
       const missingIds = Object.keys(sourceMessages).filter((id) => !entries[id]?.translation);
       const unusedIds = Object.keys(entries).filter((id) => !(id in sourceMessages));
       problems.push(

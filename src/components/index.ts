@@ -6,3 +6,6 @@ export * from './tabular-calendar-note';
 export * from './times-preview';
 export * from './use-now';
 export * from './use-open-link';
+export * from './card-pair';
+export * from './dates';
+export * from './tool-tile';

@@ -44,3 +44,13 @@ export const WEEKDAY_NAMES: MessageDescriptor[] = [
   msg`Friday`,
   msg`Saturday`,
 ];
+
+export const SHORT_WEEKDAY_NAMES: MessageDescriptor[] = [
+  msg`Sun`,
+  msg`Mon`,
+  msg`Tue`,
+  msg`Wed`,
+  msg`Thu`,
+  msg`Fri`,
+  msg`Sat`,
+];

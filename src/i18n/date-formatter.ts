@@ -4,7 +4,7 @@ import { msg } from '@lingui/core/macro';
 import { type CalendarSystem, getDateFields } from '../domain/calendar';
 import { getElement } from '../domain/math';
 import { countDaysBetween, getWeekday, type IsoDate, type Weekday } from '../domain/time';
-import { MONTH_NAMES, WEEKDAY_NAMES } from './calendar-names';
+import { MONTH_NAMES, SHORT_WEEKDAY_NAMES, WEEKDAY_NAMES } from './calendar-names';
 import type { NumberFormatter } from './number-formatter';
 
 /** The day and month are always included. */
@@ -16,6 +16,9 @@ interface DateOptions {
 export interface DateFormatter {
   getMonthName: (month: number, calendar: CalendarSystem) => string;
   getWeekdayName: (weekday: Weekday) => string;
+  getShortWeekdayName: (weekday: Weekday) => string;
+  /** Returns "Sha’ban 1448" for any date of that month. */
+  formatMonth: (date: IsoDate, calendar: CalendarSystem) => string;
   /** Returns "Yesterday", "Today", "Tomorrow" or the weekday's name. */
   getDayName: (date: IsoDate, today: IsoDate) => string;
   /** Returns "10 Sha’ban", up to "Monday, 10 Sha’ban 1448". */
@@ -58,5 +61,17 @@ export function createDateFormatter(
     return i18n.t(msg`${weekdayName}, ${dateText}`);
   }
 
-  return { getMonthName, getWeekdayName, getDayName, formatDate };
+  function formatMonth(date: IsoDate, calendar: CalendarSystem): string {
+    const { year, month } = getDateFields(date, calendar, hijriAdjustmentDays);
+    return `${getMonthName(month, calendar)} ${formatNumber(year)}`;
+  }
+
+  return {
+    formatMonth,
+    getShortWeekdayName: (weekday) => i18n.t(getElement(SHORT_WEEKDAY_NAMES, weekday)),
+    getMonthName,
+    getWeekdayName,
+    getDayName,
+    formatDate,
+  };
 }

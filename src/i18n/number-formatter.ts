@@ -7,6 +7,8 @@ export interface NumberFormatter {
   formatNumber: (value: number, maxFractionDigits?: number) => string;
   /** Returns "+2", "0" or "−2". */
   formatSignedNumber: (value: number) => string;
+  /** Returns "78%" for 0.78. */
+  formatPercent: (fraction: number) => string;
   formatDegrees: (degrees: number, maxFractionDigits?: number) => string;
 }
 
@@ -34,6 +36,7 @@ export function createNumberFormatter(digitSet: DigitSet): NumberFormatter {
     formatDigits,
     formatNumber,
     formatSignedNumber,
+    formatPercent: (fraction) => formatNumber(100 * fraction) + (digitSet === 'arabic' ? '٪' : '%'),
     formatDegrees: (degrees, maxFractionDigits) => `${formatNumber(degrees, maxFractionDigits)}°`,
   };
 }

@@ -1,6 +1,11 @@
 import * as v from 'valibot';
 
-import { CALENDAR_SYSTEMS, type CalendarSystem } from '../domain/calendar';
+import {
+  CALENDAR_SYSTEMS,
+  type CalendarSystem,
+  FIRST_WEEKDAYS,
+  type FirstWeekday,
+} from '../domain/calendar';
 import { LOCATION_MODES, type SavedLocation } from '../domain/cities';
 import { MAX_HIJRI_ADJUSTMENT_DAYS } from '../domain/hijri';
 import {
@@ -29,6 +34,9 @@ export interface Settings {
   /** The country in which the user last chose or confirmed the method. */
   methodCountryCode: string;
   primaryCalendar: CalendarSystem;
+  /** Null follows the saved location's country. */
+  firstWeekday: FirstWeekday | null;
+  hasOccasionReminders: boolean;
   language: Language;
   /** `automatic` follows the language. */
   digits: (typeof DIGIT_SETTINGS)[number];
@@ -84,6 +92,8 @@ function createCountrySettingsSchema(
     prayer: createGroupSchema(createPrayerSchema(countryCode)),
     methodCountryCode: v.fallback(v.string(), ''),
     primaryCalendar: v.fallback(v.picklist(CALENDAR_SYSTEMS), 'hijri'),
+    firstWeekday: v.fallback(v.nullable(v.picklist(FIRST_WEEKDAYS)), null),
+    hasOccasionReminders: v.fallback(v.boolean(), false),
     language: v.fallback(languageSchema, language),
     digits: v.fallback(v.picklist(DIGIT_SETTINGS), usesLatinDigits ? 'latin' : 'automatic'),
     timeFormat: v.fallback(v.picklist(TIME_FORMATS), locale.uses24HourClock ? '24h' : '12h'),

@@ -1,1 +1,3 @@
+export * from './calendar-months';
 export * from './calendar-system';
+export * from './weeks';

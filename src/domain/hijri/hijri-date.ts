@@ -1,7 +1,9 @@
 import {
   convertToEpochDay,
   convertToIsoDate,
+  createDateFields,
   type DateFields,
+  getMonthIndex,
   type IsoDate,
   MONTHS_PER_YEAR,
 } from '../time';
@@ -25,17 +27,13 @@ export function convertToHijri(date: IsoDate, adjustmentDays: number): HijriDate
   assertAdjustment(adjustmentDays);
   const epochDay = convertToEpochDay(date) + adjustmentDays;
   const monthIndex = findHijriMonthIndex(epochDay);
-  return {
-    year: Math.floor(monthIndex / MONTHS_PER_YEAR),
-    month: (monthIndex % MONTHS_PER_YEAR) + 1,
-    day: epochDay - getHijriMonthStart(monthIndex) + 1,
-  };
+  return createDateFields(monthIndex, epochDay - getHijriMonthStart(monthIndex) + 1);
 }
 
 /** The inverse of `convertToHijri`. */
 export function convertFromHijri({ year, month, day }: HijriDate, adjustmentDays: number): IsoDate {
   assertAdjustment(adjustmentDays);
-  const monthIndex = year * MONTHS_PER_YEAR + month - 1;
+  const monthIndex = getMonthIndex(year, month);
   const epochDay = getHijriMonthStart(monthIndex) + day - 1;
   if (month < 1 || month > MONTHS_PER_YEAR || findHijriMonthIndex(epochDay) !== monthIndex) {
     throw new RangeError(

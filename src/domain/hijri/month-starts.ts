@@ -4,7 +4,7 @@ import {
   IslamicUmalquraCalendar,
 } from '@internationalized/date';
 
-import { MONTHS_PER_YEAR } from '../time';
+import { createDateFields, MONTHS_PER_YEAR } from '../time';
 
 const FIRST_UMM_AL_QURA_YEAR = 1356;
 const LAST_UMM_AL_QURA_YEAR = 1500;
@@ -23,15 +23,15 @@ export function isUmmAlQuraYear(year: number): boolean {
   return year >= FIRST_UMM_AL_QURA_YEAR && year <= LAST_UMM_AL_QURA_YEAR;
 }
 
-/** Returns the unadjusted first epoch day of the month with index `year * 12 + month - 1`. */
+/** Returns the unadjusted first epoch day of a Hijri month. */
 export function getHijriMonthStart(monthIndex: number): number {
   const cachedEpochDay = monthStartCache.get(monthIndex);
   if (cachedEpochDay !== undefined) {
     return cachedEpochDay;
   }
-  const year = Math.floor(monthIndex / MONTHS_PER_YEAR);
+  const { year, month, day } = createDateFields(monthIndex, 1);
   const calendar = isUmmAlQuraYear(year) ? ummAlQuraCalendar : tabularCalendar;
-  const firstDay = new CalendarDate(calendar, year, (monthIndex % MONTHS_PER_YEAR) + 1, 1);
+  const firstDay = new CalendarDate(calendar, year, month, day);
   const epochDay = calendar.toJulianDay(firstDay) - EPOCH_JULIAN_DAY;
   monthStartCache.set(monthIndex, epochDay);
   return epochDay;
@@ -39,10 +39,7 @@ export function getHijriMonthStart(monthIndex: number): number {
 
 /** Returns the index of the unadjusted month that contains `epochDay`. */
 export function findHijriMonthIndex(epochDay: number): number {
-  // A real month starts within 3 days of the mean month, so the estimate is off by at most 1.
-  const estimate = MONTHS_PER_YEAR + Math.floor((epochDay - HIJRA_EPOCH_DAY) / MEAN_MONTH_DAYS);
-  if (getHijriMonthStart(estimate) > epochDay) {
-    return estimate - 1;
-  }
-  return getHijriMonthStart(estimate + 1) <= epochDay ? estimate + 1 : estimate;
+  // Rounding gives the month whose start is nearest.
+  const monthIndex = MONTHS_PER_YEAR + Math.round((epochDay - HIJRA_EPOCH_DAY) / MEAN_MONTH_DAYS);
+  return getHijriMonthStart(monthIndex) > epochDay ? monthIndex - 1 : monthIndex;
 }

@@ -1,5 +1,5 @@
 import { getModulo } from '../math';
-import { DAYS_PER_WEEK, MS_PER_DAY } from './units';
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from './units';
 
 /** A Gregorian calendar date with no time or zone, as `YYYY-MM-DD`. */
 export type IsoDate = string;
@@ -12,12 +12,50 @@ export interface DateFields {
 }
 
 /** 0 is Sunday. */
-export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+
+export type Weekday = (typeof WEEKDAYS)[number];
 
 export const FRIDAY: Weekday = 5;
 
+const ISO_DATE_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
 // Epoch day 0, 1970-01-01, is a Thursday.
 const EPOCH_WEEKDAY = 4;
+const EPOCH_MONTH_INDEX = 1970 * MONTHS_PER_YEAR;
+// The epoch day of 0000-03-01.
+const FIRST_MARCH_EPOCH_DAY = -719_468;
+const MEAN_MONTH_DAYS = 365.2425 / MONTHS_PER_YEAR;
+const SHORTEST_MONTH_DAYS = 28;
+
+/** Numbers the months of a calendar consecutively, so that month arithmetic is integer arithmetic. */
+export function getMonthIndex(year: number, month: number): number {
+  return year * MONTHS_PER_YEAR + month - 1;
+}
+
+export function createDateFields(monthIndex: number, day: number): DateFields {
+  return {
+    year: Math.floor(monthIndex / MONTHS_PER_YEAR),
+    month: (monthIndex % MONTHS_PER_YEAR) + 1,
+    day,
+  };
+}
+
+/** Returns the first epoch day of a Gregorian month. */
+export function getGregorianMonthStart(monthIndex: number): number {
+  // In a year that starts in March the leap day is last, and every 5 months have 153 days.
+  const year = Math.floor((monthIndex - 2) / MONTHS_PER_YEAR);
+  const monthsAfterMarch = monthIndex - 2 - year * MONTHS_PER_YEAR;
+  const leapDayCount = Math.floor(year / 4) - Math.floor(year / 100) + Math.floor(year / 400);
+  return (
+    FIRST_MARCH_EPOCH_DAY + 365 * year + leapDayCount + Math.floor((153 * monthsAfterMarch + 2) / 5)
+  );
+}
+
+export function findGregorianMonthIndex(epochDay: number): number {
+  // Rounding gives the month whose start is nearest.
+  const monthIndex = EPOCH_MONTH_INDEX + Math.round(epochDay / MEAN_MONTH_DAYS);
+  return getGregorianMonthStart(monthIndex) > epochDay ? monthIndex - 1 : monthIndex;
+}
 
 export function parseIsoDate(date: IsoDate): DateFields {
   return {
@@ -27,24 +65,41 @@ export function parseIsoDate(date: IsoDate): DateFields {
   };
 }
 
+export function formatIsoDate({ year, month, day }: DateFields): IsoDate {
+  return `${String(year).padStart(4, '0')}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+}
+
+function parseEpochDay(text: string): number | null {
+  if (!ISO_DATE_PATTERN.test(text)) {
+    return null;
+  }
+  const { year, month, day } = parseIsoDate(text);
+  const monthIndex = getMonthIndex(year, month);
+  const epochDay = getGregorianMonthStart(monthIndex) + day - 1;
+  return day <= SHORTEST_MONTH_DAYS || epochDay < getGregorianMonthStart(monthIndex + 1)
+    ? epochDay
+    : null;
+}
+
 /** Returns whether `text` is `YYYY-MM-DD` and names a day that exists. */
 export function isIsoDate(text: string): boolean {
-  const epochMs = Date.parse(text);
-  return (
-    /^\d{4}-\d{2}-\d{2}$/.test(text) && new Date(epochMs).getUTCDate() === Number(text.slice(8))
-  );
+  return parseEpochDay(text) !== null;
 }
 
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function convertToEpochDay(date: IsoDate): number {
-  if (!isIsoDate(date)) {
+  const epochDay = parseEpochDay(date);
+  if (epochDay === null) {
     throw new RangeError(`date must be an existing day as YYYY-MM-DD, received "${date}"`);
   }
-  return Date.parse(date) / MS_PER_DAY;
+  return epochDay;
 }
 
 export function convertToIsoDate(epochDay: number): IsoDate {
-  return new Date(epochDay * MS_PER_DAY).toISOString().slice(0, 10);
+  const monthIndex = findGregorianMonthIndex(epochDay);
+  return formatIsoDate(
+    createDateFields(monthIndex, epochDay - getGregorianMonthStart(monthIndex) + 1),
+  );
 }
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
@@ -56,6 +111,10 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return convertToEpochDay(endDate) - convertToEpochDay(startDate);
 }
 
+export function getEpochWeekday(epochDay: number): Weekday {
+  return getModulo(epochDay + EPOCH_WEEKDAY, DAYS_PER_WEEK) as Weekday;
+}
+
 export function getWeekday(date: IsoDate): Weekday {
-  return getModulo(convertToEpochDay(date) + EPOCH_WEEKDAY, DAYS_PER_WEEK) as Weekday;
+  return getEpochWeekday(convertToEpochDay(date));
 }

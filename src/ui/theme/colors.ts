@@ -5,6 +5,8 @@ const LIGHT_COLORS = {
   /** The selected part of a control on `surfaceMuted`. */
   surfaceRaised: '#FFFFFF',
   border: '#E4DFD2',
+  /** The track of a switch that is off. */
+  inactive: '#CFC9B9',
   text: '#15211D',
   textSecondary: '#5A6660',
   primary: '#0B6650',
@@ -26,6 +28,7 @@ const DARK_COLORS: Colors = {
   surfaceMuted: '#1E2B28',
   surfaceRaised: '#2C3D39',
   border: '#24332F',
+  inactive: '#3A4C47',
   text: '#EEF2EE',
   textSecondary: '#9AAAA3',
   primary: '#5BD0AA',

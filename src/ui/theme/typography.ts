@@ -1,3 +1,4 @@
+import { Amiri_700Bold } from '@expo-google-fonts/amiri/700Bold';
 import { IBMPlexSansArabic_300Light } from '@expo-google-fonts/ibm-plex-sans-arabic/300Light';
 import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
 import { IBMPlexSansArabic_500Medium } from '@expo-google-fonts/ibm-plex-sans-arabic/500Medium';
@@ -9,6 +10,7 @@ export const FONT_FAMILIES = {
   regular: 'PlexRegular',
   medium: 'PlexMedium',
   semibold: 'PlexSemiBold',
+  serif: 'AmiriBold',
 } as const;
 
 export const FONT_ASSETS = {
@@ -16,6 +18,7 @@ export const FONT_ASSETS = {
   [FONT_FAMILIES.regular]: IBMPlexSansArabic_400Regular,
   [FONT_FAMILIES.medium]: IBMPlexSansArabic_500Medium,
   [FONT_FAMILIES.semibold]: IBMPlexSansArabic_600SemiBold,
+  [FONT_FAMILIES.serif]: Amiri_700Bold,
 };
 
 export type FontName = keyof typeof FONT_FAMILIES;

@@ -1,0 +1,6 @@
+export * from './calendar-switch';
+export * from './date-picker';
+export * from './dual-date';
+export * from './month-grid';
+export * from './month-picker';
+export * from './use-first-weekday';
