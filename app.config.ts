@@ -32,9 +32,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    // Without it, Android 12 and later sample the compass at about 5 Hz.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
@@ -50,6 +53,30 @@ const config: ExpoConfig = {
         motionUsagePermission: purposeStrings.NSMotionUsageDescription,
       },
     ],
+    ['expo-sensors', { motionPermission: purposeStrings.NSMotionUsageDescription }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: purposeStrings.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: purposeStrings.NSPhotoLibraryUsageDescription,
+        savePhotosPermission: purposeStrings.NSPhotoLibraryAddUsageDescription,
+        granularPermissions: [],
+      },
+    ],
+    'expo-background-task',
+    'expo-iap',
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
     [
       'expo-splash-screen',

@@ -1,5 +1,10 @@
 import type { PositionResult } from '../../src/services';
 import { FakeServices } from '../stand-ins';
+import { connectBrowserBilling } from './browser-billing';
+import { connectBrowserDatabase } from './browser-database';
+import { connectBrowserFeed } from './browser-feed';
+import { connectBrowserFiles } from './browser-files';
+import { connectBrowserPhotoLibrary } from './browser-photo-library';
 
 const POSITION_TIMEOUT_MS = 8000;
 
@@ -30,5 +35,10 @@ export function createBrowserServices(): FakeServices {
   };
   services.location.requestPosition = readBrowserPosition;
   services.location.getPosition = readBrowserPosition;
+  connectBrowserDatabase(services);
+  connectBrowserFiles(services);
+  connectBrowserPhotoLibrary(services);
+  connectBrowserFeed(services);
+  connectBrowserBilling(services);
   return services;
 }

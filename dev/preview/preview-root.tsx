@@ -4,9 +4,17 @@ import { useStore } from 'zustand';
 
 import type { AppRuntime } from '../../src/runtime/create-app-runtime';
 import { Root } from '../../src/runtime/root';
+import type { FakeServices } from '../stand-ins';
+import { HeadingControl } from './heading-control';
+import { NotificationBanner } from './notification-banner';
+
+interface PreviewRootProps {
+  runtime: AppRuntime;
+  services: FakeServices;
+}
 
 /** react-native-web resolves start and end styles from the `dir` prop, not the `direction` style. */
-export function PreviewRoot({ runtime }: { runtime: AppRuntime }): ReactNode {
+export function PreviewRoot({ runtime, services }: PreviewRootProps): ReactNode {
   const language = useStore(runtime.stores.settings, (settings) => settings.language);
   const dir = language === 'ar' ? 'rtl' : 'ltr';
   useLayoutEffect(() => {
@@ -15,6 +23,8 @@ export function PreviewRoot({ runtime }: { runtime: AppRuntime }): ReactNode {
   return (
     <View style={styles.root} {...{ dir }}>
       <Root runtime={runtime} />
+      <NotificationBanner services={services} />
+      <HeadingControl services={services} />
     </View>
   );
 }

@@ -61,5 +61,5 @@ export function startPreview(): void {
   });
   services.logger.logError = console.warn;
   const runtime = createAppRuntime(services);
-  registerRootComponent(() => <PreviewRoot runtime={runtime} />);
+  registerRootComponent(() => <PreviewRoot runtime={runtime} services={services} />);
 }

@@ -1,6 +1,7 @@
 import type { Appearance, DeviceLocale, DeviceService } from '../../src/services';
 
 export class FakeDevice implements DeviceService {
+  platform: DeviceService['platform'] = 'ios';
   locale: DeviceLocale = { languageCodes: ['en'], regionCode: 'SA', uses24HourClock: false };
   timeZone = 'Asia/Riyadh';
   appearance: Appearance = 'system';

@@ -1,6 +1,8 @@
-import type { NotificationService } from '../../src/services';
+import type { Clock, NotificationService } from '../../src/services';
 
 export class FakeNotifications implements NotificationService {
+  constructor(private readonly clock: Clock) {}
+
   isPermissionGranted = true;
 
   requestPermission = (): Promise<boolean> => {

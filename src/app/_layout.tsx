@@ -1,6 +1,7 @@
 import { LocaleProvider, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { NotificationHost } from '../features/alerts';
 import { WriteFailureNotice } from '../features/errors';
 import { useIsSetupComplete, useSetting } from '../storage';
 import { ToastProvider, useStackOptions, useTheme } from '../ui';
@@ -26,6 +27,7 @@ export default function RootLayout(): ReactNode {
             <Stack.Screen name="method" />
           </Stack.Protected>
         </Stack>
+        {isSetupComplete && <NotificationHost />}
         <WriteFailureNotice />
       </ToastProvider>
     </LocaleProvider>

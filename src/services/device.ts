@@ -8,6 +8,7 @@ export interface DeviceLocale {
 export type Appearance = 'system' | 'light' | 'dark';
 
 export interface DeviceService {
+  platform: 'ios' | 'android';
   getLocale: () => DeviceLocale;
   /** Returns the zone that the system reports now; it is not always an IANA identifier. */
   getTimeZone: () => string;

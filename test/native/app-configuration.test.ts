@@ -15,7 +15,7 @@ function listRequestedPermissions() {
   return readText(ANDROID_MANIFEST)
     .match(/<uses-permission .*>/g)
     .filter((element) => !element.includes('tools:node="remove"'))
-    .map((element) => element.match(/permission\.(\w+)/)[1]);
+    .map((element) => element.match(/name="[\w.]+\.(\w+)"/)[1]);
 }
 
 describe('Android', () => {
@@ -23,8 +23,13 @@ describe('Android', () => {
     expect(listRequestedPermissions()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'CAMERA',
+      'HIGH_SAMPLING_RATE_SENSORS',
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
       'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
+      'BILLING',
     ]);
   });
 
@@ -40,8 +45,11 @@ describe('Android', () => {
 describe('iOS', () => {
   it('has only the purpose strings of the APIs that the app links', () => {
     expect(listPurposeKeys('Info.plist')).toEqual([
+      'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMotionUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
   });
 

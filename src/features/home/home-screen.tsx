@@ -4,6 +4,7 @@ import { SKIES, Sky } from '../../components';
 import { HeroScreen, StarPattern } from '../../ui';
 import { Countdown } from './countdown';
 import { DayTimes } from './day-times';
+import { HomeCards } from './home-cards';
 import { HomeHeader } from './home-header';
 import { MethodSuggestion } from './method-suggestion';
 import { SunPath } from './sun-path';
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactNode {
     >
       <MethodSuggestion />
       <DayTimes now={now} today={today} period={period} />
+      <HomeCards />
     </HeroScreen>
   );
 }

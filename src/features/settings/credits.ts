@@ -27,7 +27,32 @@ export const CREDITS: Credit[] = [
   },
   {
     subject: msg`Fonts`,
-    source: 'IBM Plex Sans Arabic, SIL OFL 1.1',
+    source: 'IBM Plex, Amiri, SIL OFL 1.1',
     url: 'https://openfontlicense.org',
+  },
+  {
+    subject: msg`Quran text`,
+    source: 'Tanzil Project, tanzil.net, CC BY 3.0',
+    url: 'https://tanzil.net',
+  },
+  {
+    subject: msg`Quran pages and divisions`,
+    source: 'quran-meta, MIT',
+    url: 'https://github.com/quran-center/quran-meta',
+  },
+  {
+    subject: msg`Adhan recording`,
+    source: 'Monajat, GPL 2.0 or later',
+    url: 'https://tracker.debian.org/pkg/monajat',
+  },
+  {
+    subject: msg`Moon and sun`,
+    source: 'Astronomy Engine, MIT',
+    url: 'https://github.com/cosinekitty/astronomy',
+  },
+  {
+    subject: msg`Magnetic north`,
+    source: 'World Magnetic Model 2025, NOAA, BGS',
+    url: 'https://www.ncei.noaa.gov/products/world-magnetic-model',
   },
 ];

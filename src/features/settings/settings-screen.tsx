@@ -4,6 +4,9 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactNode } from 'react';
 
 import { LinkRow, RowGroup, Screen, ScreenScrollView, Section, TabHeader } from '../../ui';
+import { AlertsRow } from '../alerts';
+import { BackupRow } from '../backup';
+import { PremiumSection } from '../premium';
 import {
   AsrSchoolRow,
   CorrectionsRow,
@@ -27,11 +30,13 @@ export function SettingsScreen(): ReactNode {
             <AsrSchoolRow />
             <HighLatitudeRow />
             <CorrectionsRow />
+            <AlertsRow />
           </RowGroup>
         </Section>
         <Section title={t`Calendar`}>
           <RowGroup>
             <HijriAdjustmentRow />
+            <BackupRow />
           </RowGroup>
         </Section>
         <Section title={t`Display`}>
@@ -42,6 +47,7 @@ export function SettingsScreen(): ReactNode {
             <AppearanceRow />
           </RowGroup>
         </Section>
+        <PremiumSection />
         <RowGroup>
           <LinkRow
             icon={InfoIcon}

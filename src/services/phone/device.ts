@@ -1,9 +1,10 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import { Appearance, Linking } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 
 import type { DeviceService } from '../device';
 
 export const phoneDevice: DeviceService = {
+  platform: Platform.OS === 'ios' ? 'ios' : 'android',
   getLocale: () => {
     const locales = getLocales();
     return {

@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
 
+import type { Logger } from '../logger';
 import type { NotificationService } from '../notifications';
 
-export function createPhoneNotifications(): NotificationService {
+export function createPhoneNotifications(logger: Logger): NotificationService {
   return {
     requestPermission: async () => {
       const permission = await Notifications.requestPermissionsAsync({

@@ -1,7 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { Tabs } from 'expo-router/js-tabs';
+import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
+import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
+import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import type { ReactNode } from 'react';
 
 import { TabBar, useTheme } from '../../../ui';
@@ -11,6 +14,9 @@ export default function TabsLayout(): ReactNode {
   const { colors } = useTheme();
   const tabs = [
     { name: 'index', label: t`Home`, icon: MosqueIcon },
+    { name: 'calendar', label: t`Calendar`, icon: CalendarDotsIcon },
+    { name: 'qibla', label: t`Qibla`, icon: CompassIcon },
+    { name: 'tools', label: t`Tools`, icon: SquaresFourIcon },
     { name: 'settings', label: t`Settings`, icon: GearSixIcon },
   ];
   return (

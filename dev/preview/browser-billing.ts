@@ -1,0 +1,3 @@
+import type { FakeServices } from '../stand-ins';
+
+export function connectBrowserBilling(services: FakeServices): void {}

@@ -1,0 +1,3 @@
+import type { Scenarios } from './scenario';
+
+export const TOOLS_SCENARIOS: Scenarios = { 'tools-grid': { path: '/tools' } };

@@ -1,0 +1,3 @@
+import type { AudioService } from '../../src/services';
+
+export class FakeAudio implements AudioService {}

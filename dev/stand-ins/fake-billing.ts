@@ -1,0 +1,5 @@
+import type { BillingService, Clock } from '../../src/services';
+
+export class FakeBilling implements BillingService {
+  constructor(private readonly clock: Clock) {}
+}

@@ -1,0 +1,3 @@
+import type { CameraService } from '../../src/services';
+
+export class FakeCamera implements CameraService {}

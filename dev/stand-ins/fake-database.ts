@@ -1,0 +1,3 @@
+import type { DatabaseService } from '../../src/services';
+
+export class FakeDatabase implements DatabaseService {}

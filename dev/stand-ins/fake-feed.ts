@@ -1,0 +1,5 @@
+import type { Clock, FeedService } from '../../src/services';
+
+export class FakeFeed implements FeedService {
+  constructor(private readonly clock: Clock) {}
+}

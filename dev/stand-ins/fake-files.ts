@@ -1,0 +1,3 @@
+import type { FilesService } from '../../src/services';
+
+export class FakeFiles implements FilesService {}

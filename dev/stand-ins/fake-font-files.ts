@@ -1,0 +1,3 @@
+import type { FontFilesService } from '../../src/services';
+
+export class FakeFontFiles implements FontFilesService {}

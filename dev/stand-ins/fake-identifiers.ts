@@ -1,0 +1,3 @@
+import type { IdentifiersService } from '../../src/services';
+
+export class FakeIdentifiers implements IdentifiersService {}

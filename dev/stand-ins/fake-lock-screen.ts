@@ -1,0 +1,3 @@
+import type { LockScreenService } from '../../src/services';
+
+export class FakeLockScreen implements LockScreenService {}

@@ -1,0 +1,3 @@
+import type { MotionService } from '../../src/services';
+
+export class FakeMotion implements MotionService {}

@@ -1,0 +1,3 @@
+import type { PhotoLibraryService } from '../../src/services';
+
+export class FakePhotoLibrary implements PhotoLibraryService {}

@@ -1,0 +1,3 @@
+import type { ScreenWakeService } from '../../src/services';
+
+export class FakeScreenWake implements ScreenWakeService {}

@@ -1,0 +1,6 @@
+export function AlertsRow(): null {
+  return null;
+}
+export function NotificationHost(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+export function CalendarScreen(): null {
+  return null;
+}
+export function TodayAgenda(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FootballTile(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+export function MoonCard(): null {
+  return null;
+}
+export function MoonTile(): null {
+  return null;
+}

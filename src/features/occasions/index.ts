@@ -1,0 +1,6 @@
+export function NextOccasionCard(): null {
+  return null;
+}
+export function OccasionsTile(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+export function ArButton(): null {
+  return null;
+}
+export function PremiumSection(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+export function QiblaScreen(): null {
+  return null;
+}
+export function QiblaTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function QuranHeroCard(): null {
+  return null;
+}

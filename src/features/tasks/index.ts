@@ -1,0 +1,3 @@
+export function TasksTile(): null {
+  return null;
+}

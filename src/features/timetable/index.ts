@@ -1,0 +1,3 @@
+export function TimetableTile(): null {
+  return null;
+}

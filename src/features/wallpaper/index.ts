@@ -1,0 +1,3 @@
+export function StudioCard(): null {
+  return null;
+}

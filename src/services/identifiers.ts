@@ -1,0 +1,1 @@
+export type IdentifiersService = object;

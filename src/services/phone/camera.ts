@@ -1,0 +1,5 @@
+import type { CameraService } from '../camera';
+
+export function createPhoneCamera(): CameraService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DatabaseService } from '../database';
+
+export function createPhoneDatabase(): DatabaseService {
+  return {};
+}

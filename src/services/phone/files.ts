@@ -1,0 +1,5 @@
+import type { FilesService } from '../files';
+
+export function createPhoneFiles(): FilesService {
+  return {};
+}

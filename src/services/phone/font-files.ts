@@ -1,0 +1,5 @@
+import type { FontFilesService } from '../font-files';
+
+export function createPhoneFontFiles(): FontFilesService {
+  return {};
+}

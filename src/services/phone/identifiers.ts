@@ -1,0 +1,5 @@
+import type { IdentifiersService } from '../identifiers';
+
+export function createPhoneIdentifiers(): IdentifiersService {
+  return {};
+}

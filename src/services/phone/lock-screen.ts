@@ -1,0 +1,5 @@
+import type { LockScreenService } from '../lock-screen';
+
+export function createPhoneLockScreen(): LockScreenService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoLibraryService } from '../photo-library';
+
+export function createPhonePhotoLibrary(): PhotoLibraryService {
+  return {};
+}
