@@ -1,1 +1,4 @@
-export type ScreenWakeService = object;
+export interface ScreenWakeService {
+  /** Prevents the screen from turning off until the returned function is called. */
+  acquireLock: () => () => void;
+}

@@ -1,1 +1,8 @@
-export {};
+import { useStore } from 'zustand';
+
+import { useStores } from '../store-hooks';
+import type { QuranState } from './quran-schema';
+
+export function useQuranState<Key extends keyof QuranState>(key: Key): QuranState[Key] {
+  return useStore(useStores().quran, (state) => state[key]);
+}

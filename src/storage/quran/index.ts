@@ -1,8 +1,2 @@
-import type { Services } from '../../services';
-import type { Persistence } from '../persisted-store';
-
-export type QuranStores = object;
-
-export function createQuranStores(persistence: Persistence): QuranStores {
-  return {};
-}
+export * from './quran-schema';
+export * from './quran-store';

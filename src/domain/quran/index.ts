@@ -1,0 +1,2 @@
+export * from './khatma';
+export * from './metadata';
