@@ -34,6 +34,7 @@ export const SETTINGS_SCENARIOS: Scenarios = {
       correctionMinutes: { fajr: -2, sunrise: 0, dhuhr: 0, asr: 0, maghrib: 3, isha: 15 },
     },
   },
+  'settings-first-weekday': buildSheetScenario('first-weekday'),
   'settings-language': buildSheetScenario('language'),
   'settings-digits': buildSheetScenario('digits'),
   'settings-time-format': buildSheetScenario('timeFormat'),

@@ -23,6 +23,13 @@ export interface DateFormatter {
   getDayName: (date: IsoDate, today: IsoDate) => string;
   /** Returns "10 Sha’ban", up to "Monday, 10 Sha’ban 1448". */
   formatDate: (date: IsoDate, calendar: CalendarSystem, options?: DateOptions) => string;
+  /** Returns "13 – 15 Sha’ban" or "9 January – 7 February". `options` applies to the last date. */
+  formatDateRange: (
+    firstDate: IsoDate,
+    lastDate: IsoDate,
+    calendar: CalendarSystem,
+    options?: DateOptions,
+  ) => string;
 }
 
 const NEARBY_DAY_NAMES = new Map([
@@ -66,7 +73,23 @@ export function createDateFormatter(
     return `${getMonthName(month, calendar)} ${formatNumber(year)}`;
   }
 
+  const formatDateRange: DateFormatter['formatDateRange'] = (
+    firstDate,
+    lastDate,
+    calendar,
+    options,
+  ) => {
+    const lastText = formatDate(lastDate, calendar, options);
+    if (firstDate === lastDate) {
+      return lastText;
+    }
+    const isOneMonth = formatMonth(firstDate, calendar) === formatMonth(lastDate, calendar);
+    const firstDay = getDateFields(firstDate, calendar, hijriAdjustmentDays).day;
+    return `${isOneMonth ? formatNumber(firstDay) : formatDate(firstDate, calendar)} – ${lastText}`;
+  };
+
   return {
+    formatDateRange,
     formatMonth,
     getShortWeekdayName: (weekday) => i18n.t(getElement(SHORT_WEEKDAY_NAMES, weekday)),
     getMonthName,

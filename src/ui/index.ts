@@ -20,6 +20,7 @@ export * from './feedback/banner';
 export * from './feedback/status-view';
 export * from './feedback/toast';
 export * from './icon';
+export * from './layout/brand-card';
 export * from './layout/card';
 export * from './layout/group-item';
 export * from './layout/hero-screen';

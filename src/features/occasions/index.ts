@@ -1,6 +1,3 @@
-export function NextOccasionCard(): null {
-  return null;
-}
-export function OccasionsTile(): null {
-  return null;
-}
+export { NextOccasionCard, OccasionsTile } from './next-occasion';
+export { OccasionRow } from './occasion-row';
+export { OccasionsScreen } from './occasions-screen';

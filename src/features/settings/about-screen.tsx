@@ -3,17 +3,15 @@ import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
 import appIcon from '../../../assets/images/splash-icon.png';
 import packageManifest from '../../../package.json';
 import { useOpenLink } from '../../components';
 import { useFormatter } from '../../i18n';
 import {
-  BRAND_COLORS,
-  GradientFill,
+  BrandCard,
   LinkRow,
-  RADIUS,
   Row,
   RowGroup,
   Screen,
@@ -21,9 +19,7 @@ import {
   ScreenScrollView,
   Section,
   SPACING,
-  StarPattern,
   Text,
-  ThemeProvider,
 } from '../../ui';
 import { CREDITS } from './credits';
 
@@ -75,25 +71,15 @@ function AppIdentity(): ReactNode {
   const { t } = useLingui();
   const version = useFormatter().formatDigits(packageManifest.version);
   return (
-    <ThemeProvider scheme="overlay">
-      <View accessible style={styles.identity}>
-        <GradientFill colors={[BRAND_COLORS.deepGreen, BRAND_COLORS.green]} />
-        <StarPattern color={BRAND_COLORS.gold} opacity={0.16} />
-        <Image aria-hidden source={appIcon} style={styles.icon} />
-        <Text variant="headline" isCentered>{t`Islamic Prayer Calendar`}</Text>
-        <Text variant="caption" color="textSecondary" isCentered>{t`Version ${version}`}</Text>
-      </View>
-    </ThemeProvider>
+    <BrandCard accessible style={styles.identity}>
+      <Image aria-hidden source={appIcon} style={styles.icon} />
+      <Text variant="headline" isCentered>{t`Islamic Prayer Calendar`}</Text>
+      <Text variant="caption" color="textSecondary" isCentered>{t`Version ${version}`}</Text>
+    </BrandCard>
   );
 }
 
 const styles = StyleSheet.create({
-  identity: {
-    overflow: 'hidden',
-    marginBottom: SPACING.sm,
-    padding: SPACING.xl,
-    borderRadius: RADIUS.card,
-    backgroundColor: BRAND_COLORS.green,
-  },
+  identity: { marginBottom: SPACING.sm },
   icon: { width: 88, height: 88, alignSelf: 'center', marginBottom: SPACING.sm },
 });

@@ -1,12 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import type { ReactNode } from 'react';
 
 import { useToday } from '../../components';
+import { FIRST_WEEKDAYS, getCountryFirstWeekday } from '../../domain/calendar';
 import { MAX_HIJRI_ADJUSTMENT_DAYS } from '../../domain/hijri';
 import { useFormatter } from '../../i18n';
 import { useSavedLocation, useSetting, useStores } from '../../storage';
-import { Row, Stepper } from '../../ui';
+import { Row, SelectRow, Stepper } from '../../ui';
 
 export function HijriAdjustmentRow(): ReactNode {
   const { t } = useLingui();
@@ -26,5 +28,26 @@ export function HijriAdjustmentRow(): ReactNode {
         onChange={(hijriAdjustmentDays) => settings.updatePrayerSettings({ hijriAdjustmentDays })}
       />
     </Row>
+  );
+}
+
+export function FirstWeekdayRow(): ReactNode {
+  const { t } = useLingui();
+  const { getWeekdayName } = useFormatter();
+  const { settings } = useStores();
+  const selectedWeekday = useSetting('firstWeekday');
+  const countryWeekday = getCountryFirstWeekday(useSavedLocation().countryCode);
+  return (
+    <SelectRow
+      icon={CalendarBlankIcon}
+      title={t`Week starts on`}
+      options={[
+        { value: null, title: t`By country`, subtitle: getWeekdayName(countryWeekday) },
+        ...FIRST_WEEKDAYS.map((weekday) => ({ value: weekday, title: getWeekdayName(weekday) })),
+      ]}
+      selectedValue={selectedWeekday}
+      onSelect={(firstWeekday) => settings.updateState({ firstWeekday })}
+      testID="first-weekday"
+    />
   );
 }

@@ -14,7 +14,7 @@ import {
   LocationRow,
   MethodRow,
 } from './calculation-rows';
-import { HijriAdjustmentRow } from './calendar-rows';
+import { FirstWeekdayRow, HijriAdjustmentRow } from './calendar-rows';
 import { AppearanceRow, DigitsRow, LanguageRow, TimeFormatRow } from './display-rows';
 
 export function SettingsScreen(): ReactNode {
@@ -36,6 +36,7 @@ export function SettingsScreen(): ReactNode {
         <Section title={t`Calendar`}>
           <RowGroup>
             <HijriAdjustmentRow />
+            <FirstWeekdayRow />
             <BackupRow />
           </RowGroup>
         </Section>

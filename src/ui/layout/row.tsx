@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../controls/touchable';
 import { Icon, type IconGlyph } from '../icon';
 import { Text } from '../text';
+import type { ColorName } from '../theme/colors';
 import { ICON_SIZE, SIZE, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 
@@ -14,6 +15,7 @@ export interface RowLabelProps {
   title: string;
   subtitle?: string;
   icon?: IconGlyph;
+  iconColor?: ColorName;
 }
 
 interface RowProps extends RowLabelProps {
@@ -23,10 +25,17 @@ interface RowProps extends RowLabelProps {
   accessory?: ReactNode;
 }
 
-export function Row({ title, subtitle, icon, children, accessory }: RowProps): ReactNode {
+export function Row({
+  title,
+  subtitle,
+  icon,
+  iconColor = 'primary',
+  children,
+  accessory,
+}: RowProps): ReactNode {
   return (
     <View style={styles.row}>
-      {icon && <Icon glyph={icon} color="primary" />}
+      {icon && <Icon glyph={icon} color={iconColor} />}
       <View style={styles.content}>
         <View style={styles.label}>
           <Text>{title}</Text>

@@ -1,0 +1,2 @@
+export * from './occasion-reminders';
+export * from './occasions';
