@@ -7,6 +7,8 @@ import { createStores, type Settings } from '../../src/storage';
 import { SCENARIOS } from '../scenarios';
 import { createScenarioServices, type Scenarios } from '../scenarios/scenario';
 import type { FakeServices } from '../stand-ins';
+import { FakeFontFiles } from '../stand-ins/fake-font-files';
+import { browserFontFiles } from './browser-font-files';
 import { createBrowserServices } from './browser-services';
 import { emulateFontScale } from './font-scale';
 import { PreviewRoot } from './preview-root';
@@ -42,6 +44,7 @@ function createServices(
 }
 
 export function startPreview(): void {
+  FakeFontFiles.source = browserFontFiles;
   window.previewScenarios = SCENARIOS;
   const parameters = v.safeParse(
     parametersSchema,

@@ -3,6 +3,7 @@ import { setupI18n } from '@lingui/core';
 import type { Services } from '../services';
 import { createStores } from '../storage';
 import { startAlertRefresh } from './alerts/alert-refresh';
+import { deletePreviousExport } from './backup/export-cleanup';
 import { startDeviceSync } from './device-sync';
 import { createEventReminderSource } from './events/reminders';
 import { startLocationRefresh } from './location-refresh';
@@ -22,6 +23,7 @@ export interface AppRuntime extends RuntimeContext {
 /** Creates the stores and keeps the phone in step with them. It needs no React tree. */
 export function createAppRuntime(services: Services): AppRuntime {
   const context: RuntimeContext = { services, stores: createStores(services), i18n: setupI18n() };
+  deletePreviousExport(services);
   const stopPreferenceSync = startPreferenceSync(context);
   const alerts = startAlertRefresh(context, [
     createEventReminderSource(context),

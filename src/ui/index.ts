@@ -1,4 +1,5 @@
 export * from './art/backdrop-svg';
+export * from './art/font-provider';
 export * from './art/gradient-fill';
 export * from './art/star-emblem';
 export * from './art/star-field';

@@ -1,5 +1,10 @@
 import './setup-node';
 
+import { diskFontFiles } from '../../dev/stand-ins/disk-font-files';
+import { FakeFontFiles } from '../../dev/stand-ins/fake-font-files';
+
+FakeFontFiles.source = diskFontFiles;
+
 // Each library's own mock replaces its native code.
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
