@@ -1,1 +1,2 @@
+export * from './image-digest';
 export * from './wallpaper-config';

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { CALENDAR_SYSTEMS } from '../../domain/calendar';
-import type { IsoDate } from '../../domain/time';
 import {
   BACKGROUND_IDS,
-  DEFAULT_BACKGROUND_ID,
+  FREE_BACKGROUND_IDS,
+  type ImageDigest,
   WALLPAPER_ELEMENTS,
   type WallpaperConfig,
 } from '../../domain/wallpaper';
@@ -12,27 +13,33 @@ import { createPersistedStore, type PersistedStore, type Persistence } from '../
 
 /** What the daily refresh has written. It describes this phone's files, so it is not backed up. */
 interface WallpaperImagesState {
-  /** The digest of the content of each dated image. */
-  digests: Record<IsoDate, string>;
-  /** The digest of the image that the daily refresh last set as Android's lock screen. */
+  /** The digest of each stored image, by its name. */
+  digests: Record<string, ImageDigest>;
+  /** The content digest of the image that the daily refresh last set as Android's lock screen. */
   appliedDigest: string | null;
 }
 
 export interface WallpaperStores {
   wallpaper: PersistedStore<WallpaperConfig>;
   wallpaperImages: PersistedStore<WallpaperImagesState>;
+  /** The number of touch events since launch. Each one postpones the rendering of images. */
+  touchEventCount: StoreApi<number>;
 }
 
 /** Accepts any object: a missing or invalid field takes its default. */
 export const wallpaperConfigSchema: v.GenericSchema<unknown, WallpaperConfig> = v.object({
   dominantCalendar: v.fallback(v.picklist(CALENDAR_SYSTEMS), 'hijri'),
   elements: v.fallback(v.array(v.picklist(WALLPAPER_ELEMENTS)), () => [...WALLPAPER_ELEMENTS]),
-  backgroundId: v.fallback(v.picklist(BACKGROUND_IDS), DEFAULT_BACKGROUND_ID),
+  backgroundId: v.fallback(v.picklist(BACKGROUND_IDS), 'emerald'),
+  freeBackgroundId: v.fallback(v.picklist(FREE_BACKGROUND_IDS), 'emerald'),
   isDailyRefreshOn: v.fallback(v.boolean(), false),
 });
 
 const wallpaperImagesSchema: v.GenericSchema<unknown, WallpaperImagesState> = v.object({
-  digests: v.fallback(v.record(v.string(), v.string()), {}),
+  digests: v.fallback(
+    v.record(v.string(), v.object({ times: v.string(), content: v.string() })),
+    {},
+  ),
   appliedDigest: v.fallback(v.nullable(v.string()), null),
 });
 
@@ -48,5 +55,6 @@ export function createWallpaperStores(persistence: Persistence): WallpaperStores
       version: 1,
       schema: wallpaperImagesSchema,
     }),
+    touchEventCount: createStore(() => 0),
   };
 }
