@@ -4,3 +4,4 @@ export function ArButton(): null {
 export function PremiumSection(): null {
   return null;
 }
+export { usePremiumGate } from './use-premium-gate';

@@ -1,8 +1,10 @@
-import type { Services } from '../../services';
 import type { Persistence } from '../persisted-store';
+import { createEntitlementStore, type EntitlementStore } from './entitlement-store';
 
-export type PremiumStores = object;
+export interface PremiumStores {
+  entitlement: EntitlementStore;
+}
 
 export function createPremiumStores(persistence: Persistence): PremiumStores {
-  return {};
+  return { entitlement: createEntitlementStore(persistence) };
 }

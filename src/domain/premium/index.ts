@@ -1,0 +1,2 @@
+export * from './entitlement-cache';
+export * from './offerings';
