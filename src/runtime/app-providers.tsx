@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { LanguageProvider } from '../i18n';
 import { ServicesContext } from '../services';
-import { StoresContext, useSetting } from '../storage';
+import { StoresContext, useSetting, useTouchCounter } from '../storage';
 import { COLOR_SCHEMES, ThemeProvider } from '../ui';
 import type { RuntimeContext } from './runtime-context';
 
@@ -33,10 +33,12 @@ function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = useSetting('appearance');
   const scheme = appearance === 'system' ? systemScheme : appearance;
+  const touchCounter = useTouchCounter();
   const direction = useSetting('language') === 'ar' ? 'rtl' : 'ltr';
   return (
     <ThemeProvider scheme={scheme} direction={direction}>
       <GestureHandlerRootView
+        {...touchCounter}
         style={[styles.root, { direction, backgroundColor: COLOR_SCHEMES[scheme].background }]}
       >
         {children}
