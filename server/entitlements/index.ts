@@ -1,0 +1,2 @@
+export { parseEntitlementConfig } from './config';
+export { type EntitlementOptions, registerEntitlementRoutes } from './routes';
