@@ -1,1 +1,3 @@
-export type IdentifiersService = object;
+export interface IdentifiersService {
+  createUuid: () => string;
+}

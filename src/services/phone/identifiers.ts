@@ -1,5 +1,7 @@
+import { randomUUID } from 'expo-crypto';
+
 import type { IdentifiersService } from '../identifiers';
 
 export function createPhoneIdentifiers(): IdentifiersService {
-  return {};
+  return { createUuid: () => randomUUID() };
 }

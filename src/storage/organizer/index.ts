@@ -1,8 +1,13 @@
 import type { Services } from '../../services';
-import type { Persistence } from '../persisted-store';
+import { createOrganizerStore, type OrganizerStore } from './organizer-store';
 
-export type OrganizerStores = object;
+export { getExpansionContext } from './expansion-context';
+export type { OrganizerChanges } from './organizer-repository';
+
+export interface OrganizerStores {
+  organizer: OrganizerStore;
+}
 
 export function createOrganizerStores(services: Services): OrganizerStores {
-  return {};
+  return { organizer: createOrganizerStore(services) };
 }
