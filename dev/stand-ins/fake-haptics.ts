@@ -6,4 +6,8 @@ export class FakeHaptics implements HapticsService {
   playSelection = (): void => {
     this.playedEffects.push('selection');
   };
+
+  playSuccess = (): void => {
+    this.playedEffects.push('success');
+  };
 }

@@ -1,3 +1,4 @@
 export interface HapticsService {
   playSelection: () => void;
+  playSuccess: () => void;
 }

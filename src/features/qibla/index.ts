@@ -4,3 +4,5 @@ export function QiblaScreen(): null {
 export function QiblaTile(): null {
   return null;
 }
+export { type Compass, useCompass } from './use-compass';
+export { useQibla } from './use-qibla';

@@ -1,4 +1,4 @@
-import { selectionAsync } from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 
 import type { HapticsService } from '../haptics';
 import type { Logger } from '../logger';
@@ -10,6 +10,9 @@ export function createPhoneHaptics(logger: Logger): HapticsService {
   return {
     playSelection: () => {
       selectionAsync().catch(logFailure);
+    },
+    playSuccess: () => {
+      notificationAsync(NotificationFeedbackType.Success).catch(logFailure);
     },
   };
 }

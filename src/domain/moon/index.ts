@@ -1,0 +1,3 @@
+export * from './lunation';
+export * from './moon-appearance';
+export * from './moon-phase';
