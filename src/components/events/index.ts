@@ -1,0 +1,2 @@
+export * from './occurrence-row';
+export * from './organizer-error';
