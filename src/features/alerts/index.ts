@@ -1,6 +1,4 @@
+export { NotificationHost } from './notification-host';
 export function AlertsRow(): null {
-  return null;
-}
-export function NotificationHost(): null {
   return null;
 }

@@ -1,6 +1,41 @@
+import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+
+import adhanRecording from '../../../assets/sounds/adhan.m4a';
 import type { AudioService } from '../audio';
 import type { Logger } from '../logger';
 
+function playUntilStopped(player: AudioPlayer, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () => resolve());
+    player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
+      if (error) {
+        reject(new Error(`The audio player reported the error "${error}"`));
+      } else if (didJustFinish) {
+        resolve();
+      }
+    });
+    player.play();
+  });
+}
+
 export function createPhoneAudio(logger: Logger): AudioService {
-  return { logger };
+  return {
+    playAdhan: async ({ playsInSilentMode, signal }) => {
+      await setAudioModeAsync({ playsInSilentMode, interruptionMode: 'doNotMix' }).catch(
+        (error: unknown) => logger.logError('setAudioModeAsync failed', error),
+      );
+      if (signal.aborted) {
+        return;
+      }
+      const player = createAudioPlayer(adhanRecording);
+      try {
+        await playUntilStopped(player, signal);
+      } finally {
+        // `remove` only unregisters the player, and neither stops nor frees it.
+        player.pause();
+        player.remove();
+        player.release();
+      }
+    },
+  };
 }

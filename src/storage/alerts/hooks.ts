@@ -1,1 +1,27 @@
-export {};
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+
+import type { AlertSettings, DeliveryProblem } from '../../domain/alerts';
+import { useStores } from '../store-hooks';
+import type { AdhanPlayback } from '.';
+
+export function useAlertSettings(): AlertSettings {
+  return useStore(useStores().alertSettings);
+}
+
+export function useDeliveryProblem(): DeliveryProblem | null {
+  return useStore(useStores().deliveryStatus, (status) => status?.problem ?? null);
+}
+
+export function useAdhanPlayback(): AdhanPlayback {
+  return useStore(useStores().adhan, ({ playback }) => playback);
+}
+
+/** Returns a stable function that asks the runtime to refresh the notifications. */
+export function useRequestAlertRefresh(): () => void {
+  const { alertCommands } = useStores();
+  return useCallback(
+    () => alertCommands.setState(({ refreshCount }) => ({ refreshCount: refreshCount + 1 })),
+    [alertCommands],
+  );
+}

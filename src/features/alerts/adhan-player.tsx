@@ -1,0 +1,78 @@
+import { useLingui } from '@lingui/react/macro';
+import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
+import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { NotificationRequest } from '../../domain/alerts';
+import { useStores } from '../../storage';
+import {
+  BrandCard,
+  Button,
+  ContentColumn,
+  createStylesHook,
+  Icon,
+  ICON_SIZE,
+  RADIUS,
+  SPACING,
+  Text,
+  TRANSITION_MS,
+} from '../../ui';
+
+/** Floats above every screen while the app plays the adhan of `request`. */
+export function AdhanPlayer({ request }: { request: NotificationRequest }): ReactNode {
+  const { t } = useLingui();
+  const { adhan } = useStores();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(request.title);
+  }, [request]);
+
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(TRANSITION_MS)}
+      exiting={FadeOutUp.duration(TRANSITION_MS)}
+      style={[styles.container, { top: insets.top + SPACING.xs }]}
+    >
+      <ContentColumn>
+        <View role="alert" style={styles.shadow}>
+          <BrandCard style={styles.card}>
+            <Icon glyph={MosqueIcon} color="accent" size={ICON_SIZE.large} weight="duotone" />
+            <View style={styles.text}>
+              <Text font="semibold" maxFontSizeMultiplier={1.4}>
+                {request.title}
+              </Text>
+              <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+                {request.body}
+              </Text>
+            </View>
+            <Button
+              label={t`Stop`}
+              icon={StopIcon}
+              variant="neutral"
+              isCompact
+              onPress={() => adhan.setState({ playback: { kind: 'stopped' } })}
+            />
+          </BrandCard>
+        </View>
+      </ContentColumn>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { position: 'absolute', width: '100%', pointerEvents: 'box-none' },
+  shadow: { borderRadius: RADIUS.card, boxShadow: `0 8px 24px -6px ${colors.scrim}` },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+}));
