@@ -1,0 +1,59 @@
+import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
+import { memo, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { MoonAppearance } from '../../domain/moon';
+import { drawMoon } from './draw-moon';
+import { MOON_GLOW_RATIO } from './moon-shader';
+
+interface MoonRowProps {
+  /** From left to right in both layout directions, each centered in an equal share of `width`. */
+  appearances: MoonAppearance[];
+  diameter: number;
+  width: number;
+}
+
+/** Decorative moons that share one canvas, since each canvas is a native surface. */
+export function MoonRow({ appearances, diameter, width }: MoonRowProps): ReactNode {
+  const height = Math.ceil(diameter * MOON_GLOW_RATIO);
+  const picture = useMemo(
+    () =>
+      createPicture(
+        (canvas) => {
+          appearances.forEach((appearance, index) => {
+            const centerX = ((index + 0.5) * width) / appearances.length;
+            drawMoon(canvas, appearance, { centerX, centerY: height / 2, radius: diameter / 2 });
+          });
+        },
+        { width, height },
+      ),
+    [appearances, diameter, width, height],
+  );
+  return (
+    <View aria-hidden style={styles.drawing}>
+      <Canvas style={{ width, height }}>
+        <Picture picture={picture} />
+      </Canvas>
+    </View>
+  );
+}
+
+/** One decorative moon. Its layout size is `diameter`, which the glow overflows. */
+export const Moon = memo(function Moon({
+  appearance,
+  diameter,
+}: {
+  appearance: MoonAppearance;
+  diameter: number;
+}): ReactNode {
+  const width = Math.ceil(diameter * MOON_GLOW_RATIO);
+  return (
+    <View style={{ margin: (diameter - width) / 2 }}>
+      <MoonRow appearances={[appearance]} diameter={diameter} width={width} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  drawing: { pointerEvents: 'none' },
+});
