@@ -16,6 +16,7 @@ interface PreviewRootProps {
 /** react-native-web resolves start and end styles from the `dir` prop, not the `direction` style. */
 export function PreviewRoot({ runtime, services }: PreviewRootProps): ReactNode {
   const language = useStore(runtime.stores.settings, (settings) => settings.language);
+  const savedLocation = useStore(runtime.stores.settings, (settings) => settings.location);
   const dir = language === 'ar' ? 'rtl' : 'ltr';
   useLayoutEffect(() => {
     Object.assign(document.documentElement, { dir, lang: language });
@@ -24,7 +25,7 @@ export function PreviewRoot({ runtime, services }: PreviewRootProps): ReactNode 
     <View style={styles.root} {...{ dir }}>
       <Root runtime={runtime} />
       <NotificationBanner services={services} />
-      <HeadingControl services={services} />
+      <HeadingControl services={services} position={savedLocation} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { convertToArabicDigits, type DigitSet } from '../domain/text';
 
 export interface NumberFormatter {
+  digitSet: DigitSet;
   /** Converts the Latin digits in `text` to the user's digit set. */
   formatDigits: (text: string) => string;
   /** Rounds to at most `maxFractionDigits`, with no grouping separator. */
@@ -33,6 +34,7 @@ export function createNumberFormatter(digitSet: DigitSet): NumberFormatter {
   }
 
   return {
+    digitSet,
     formatDigits,
     formatNumber,
     formatSignedNumber,

@@ -41,7 +41,8 @@ export function createAppRuntime(services: Services): AppRuntime {
   ];
   return {
     ...context,
-    refreshInBackground: () => alerts.refresh().then(wallpapers.refresh),
+    refreshInBackground: () =>
+      context.stores.organizer.loadRecords().then(alerts.refresh).then(wallpapers.refresh),
     dispose: () => stopFunctions.forEach((stopSubscription) => stopSubscription()),
   };
 }

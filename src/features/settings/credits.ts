@@ -55,4 +55,9 @@ export const CREDITS: Credit[] = [
     source: 'World Magnetic Model 2025, NOAA, BGS',
     url: 'https://www.ncei.noaa.gov/products/world-magnetic-model',
   },
+  {
+    subject: msg`Moon map`,
+    source: 'USGS, NASA, Stellarium',
+    url: 'https://astrogeology.usgs.gov',
+  },
 ];
