@@ -3,4 +3,5 @@ export * from './date-picker';
 export * from './dual-date';
 export * from './month-grid';
 export * from './month-picker';
+export * from './picker-header';
 export * from './use-first-weekday';
