@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 import * as v from 'valibot';
 
 export type Environment = Record<string, string | undefined>;
@@ -12,6 +14,7 @@ interface ServerConfig {
   port: number;
   logLevel: LogLevel;
   dataDirectory: string;
+  trustProxy: string | undefined;
 }
 
 const textSchema = v.pipe(v.string(), v.nonEmpty('must not be empty'));
@@ -34,6 +37,15 @@ const environmentSchema = v.object({
     'info',
   ),
   DATA_DIRECTORY: v.optional(textSchema, 'server/data'),
+  TRUST_PROXY: v.optional(
+    v.pipe(
+      v.string(),
+      v.check(
+        (text) => text.split(',').every((range) => isIP(range.trim().replace(/\/\d+$/, '')) !== 0),
+        ({ received }) => `must be IP addresses or CIDR ranges with commas, received ${received}`,
+      ),
+    ),
+  ),
 });
 
 /** Throws an error with one line per invalid variable. */
@@ -59,5 +71,6 @@ export function parseServerConfig(environment: Environment): ServerConfig {
     port: variables.PORT,
     logLevel: variables.LOG_LEVEL,
     dataDirectory: variables.DATA_DIRECTORY,
+    trustProxy: variables.TRUST_PROXY,
   };
 }

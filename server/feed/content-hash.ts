@@ -1,0 +1,7 @@
+import { createHash } from 'node:crypto';
+
+const HASH_LENGTH = 16;
+
+export function hashContent(content: Buffer): string {
+  return createHash('sha256').update(content).digest('hex').slice(0, HASH_LENGTH);
+}
