@@ -1,3 +1,3 @@
-export function FootballTile(): null {
-  return null;
-}
+export * from './fixture-screen';
+export * from './football-screen';
+export * from './football-tile';

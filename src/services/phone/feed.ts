@@ -1,5 +1,6 @@
 import type { FeedService } from '../feed';
+import { createHttpFeed } from '../http-feed';
 
 export function createPhoneFeed(serverUrl: string): FeedService {
-  return { serverUrl };
+  return createHttpFeed(serverUrl, { logError: console.error });
 }

@@ -1,0 +1,1 @@
+export { FixtureScreen as default } from '../../../features/football';

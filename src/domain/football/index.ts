@@ -1,0 +1,5 @@
+export * from './broadcasters';
+export * from './fixture-state';
+export * from './match-days';
+export * from './match-prayers';
+export * from './teams';
