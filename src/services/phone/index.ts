@@ -1,10 +1,10 @@
+import { createHttpFeed } from '../http-feed';
 import type { Services } from '../services';
 import { createPhoneAudio } from './audio';
 import { createPhoneBilling } from './billing';
 import { createPhoneCamera } from './camera';
 import { createPhoneDatabase } from './database';
 import { phoneDevice } from './device';
-import { createPhoneFeed } from './feed';
 import { createPhoneFiles } from './files';
 import { createPhoneFontFiles } from './font-files';
 import { createPhoneHaptics } from './haptics';
@@ -28,7 +28,7 @@ export function createPhoneServices(): Services {
     clock: { getNow: () => new Date() },
     database: createPhoneDatabase(),
     device: phoneDevice,
-    feed: createPhoneFeed(serverUrl),
+    feed: createHttpFeed(serverUrl, logger),
     files: createPhoneFiles(),
     fontFiles: createPhoneFontFiles(),
     haptics: createPhoneHaptics(logger),
