@@ -1,7 +1,6 @@
-export function ArButton(): null {
-  return null;
-}
-export function PremiumSection(): null {
-  return null;
-}
+export { ArButton } from './ar-button';
+export { PaywallScreen, PremiumOnly } from './paywall-screen';
+export { PremiumSection } from './premium-section';
+export { PrivacyScreen } from './privacy-screen';
+export { TermsScreen } from './terms-screen';
 export { usePremiumGate } from './use-premium-gate';
