@@ -1,3 +1,0 @@
-import type { CameraService } from '../../src/services';
-
-export class FakeCamera implements CameraService {}

@@ -1,5 +1,0 @@
-import type { CameraService } from '../camera';
-
-export function createPhoneCamera(): CameraService {
-  return {};
-}
