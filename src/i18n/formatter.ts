@@ -1,6 +1,8 @@
 import type { I18n } from '@lingui/core';
 
+import { type CalendarSystem, getOtherCalendar } from '../domain/calendar';
 import type { DigitSet, Language } from '../domain/text';
+import type { IsoDate } from '../domain/time';
 import type { Settings } from '../storage';
 import { createDateFormatter, type DateFormatter } from './date-formatter';
 import { createNumberFormatter, type NumberFormatter } from './number-formatter';
@@ -11,6 +13,8 @@ export interface Formatter extends NumberFormatter, TimeFormatter, DateFormatter
   language: Language;
   /** Joins independent details on one line. */
   joinDetails: (details: string[]) => string;
+  /** Returns "10 Sha’ban · 18 January". */
+  formatBothDates: (date: IsoDate, firstCalendar: CalendarSystem) => string;
 }
 
 interface FormatSettings extends Pick<Settings, 'language' | 'digits' | 'timeFormat'> {
@@ -28,11 +32,19 @@ export function createFormatter(
   const numberFormatter = createNumberFormatter(
     digits === 'automatic' ? DEFAULT_DIGIT_SETS[language] : digits,
   );
+  const dateFormatter = createDateFormatter(i18n, numberFormatter, prayer.hijriAdjustmentDays);
+  const joinDetails = (details: string[]): string => details.join(DETAIL_SEPARATORS[language]);
   return {
     ...numberFormatter,
     ...createTimeFormatter(i18n, numberFormatter, timeFormat),
-    ...createDateFormatter(i18n, numberFormatter, prayer.hijriAdjustmentDays),
+    ...dateFormatter,
     language,
-    joinDetails: (details) => details.join(DETAIL_SEPARATORS[language]),
+    joinDetails,
+    formatBothDates: (date, firstCalendar) =>
+      joinDetails(
+        [firstCalendar, getOtherCalendar(firstCalendar)].map((calendar) =>
+          dateFormatter.formatDate(date, calendar),
+        ),
+      ),
   };
 }

@@ -1,5 +1,4 @@
 import { convertToHijri, findHijriMonthIndex, getHijriMonthStart } from '../hijri';
-import { createRange } from '../math';
 import {
   convertToEpochDay,
   convertToIsoDate,
@@ -8,7 +7,9 @@ import {
   findGregorianMonthIndex,
   getGregorianMonthStart,
   getMonthIndex,
+  isIsoDate,
   type IsoDate,
+  listDates,
   parseIsoDate,
 } from '../time';
 import type { CalendarSystem } from './calendar-system';
@@ -65,14 +66,28 @@ export function addMonths(
   return resolveDateFields(fields, calendar, hijriAdjustmentDays);
 }
 
+export function getMonthBounds(
+  date: IsoDate,
+  calendar: CalendarSystem,
+  hijriAdjustmentDays: number,
+): [firstDate: IsoDate, lastDate: IsoDate] {
+  const monthIndex = findMonthIndex(convertToEpochDay(date), calendar, hijriAdjustmentDays);
+  return [
+    convertToIsoDate(getMonthStart(monthIndex, calendar, hijriAdjustmentDays)),
+    convertToIsoDate(getMonthStart(monthIndex + 1, calendar, hijriAdjustmentDays) - 1),
+  ];
+}
+
 /** Returns every date of the month that contains `date`. */
 export function listMonthDates(
   date: IsoDate,
   calendar: CalendarSystem,
   hijriAdjustmentDays: number,
 ): IsoDate[] {
-  const monthIndex = findMonthIndex(convertToEpochDay(date), calendar, hijriAdjustmentDays);
-  const firstDay = getMonthStart(monthIndex, calendar, hijriAdjustmentDays);
-  const dayCount = getMonthStart(monthIndex + 1, calendar, hijriAdjustmentDays) - firstDay;
-  return createRange(dayCount).map((index) => convertToIsoDate(firstDay + index));
+  return listDates(...getMonthBounds(date, calendar, hijriAdjustmentDays));
+}
+
+/** Returns whether `text` is a date that both calendars can show, with its neighboring years. */
+export function isSupportedDate(text: string): boolean {
+  return isIsoDate(text) && text >= '1000-01-01' && text < '9000-01-01';
 }

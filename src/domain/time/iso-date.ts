@@ -1,4 +1,4 @@
-import { getModulo } from '../math';
+import { createRange, getModulo } from '../math';
 import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from './units';
 
 /** A Gregorian calendar date with no time or zone, as `YYYY-MM-DD`. */
@@ -109,6 +109,14 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
 /** Returns `endDate - startDate` in days. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return convertToEpochDay(endDate) - convertToEpochDay(startDate);
+}
+
+/** Both ends are included. */
+export function listDates(firstDate: IsoDate, lastDate: IsoDate): IsoDate[] {
+  const firstDay = convertToEpochDay(firstDate);
+  return createRange(convertToEpochDay(lastDate) - firstDay + 1).map((index) =>
+    convertToIsoDate(firstDay + index),
+  );
 }
 
 export function getEpochWeekday(epochDay: number): Weekday {

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
-import { memo, type ReactNode, useDeferredValue, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import {
   type City,
@@ -13,14 +13,10 @@ import { useFormatter } from '../../i18n';
 import { loadCityTable, usePhoneTimeZone, useStores } from '../../storage';
 import {
   closeScreen,
-  ContentColumn,
-  KeyboardArea,
   Row,
   RowGroup,
-  Screen,
-  ScreenHeader,
   ScreenScrollView,
-  SearchField,
+  SearchScreen,
   Section,
   StatusView,
   Touchable,
@@ -30,20 +26,14 @@ const SUGGESTION_COUNT = 8;
 
 export function CitySearchScreen(): ReactNode {
   const { t } = useLingui();
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query.trim());
   return (
-    <Screen>
-      <ScreenHeader title={t`Choose a city`} />
-      <ContentColumn>
-        <SearchField label={t`Search for a city`} query={query} onChange={setQuery} autoFocus />
-      </ContentColumn>
-      <KeyboardArea>
+    <SearchScreen title={t`Choose a city`} fieldLabel={t`Search for a city`}>
+      {(query) => (
         <ScreenScrollView>
-          {deferredQuery === '' ? <SuggestedCities /> : <SearchResults query={deferredQuery} />}
+          {query === '' ? <SuggestedCities /> : <SearchResults query={query} />}
         </ScreenScrollView>
-      </KeyboardArea>
-    </Screen>
+      )}
+    </SearchScreen>
   );
 }
 
