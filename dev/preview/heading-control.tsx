@@ -9,7 +9,7 @@ import { FLAT_PITCH_DEGREES } from '../stand-ins/sensor-simulation';
 interface HeadingControlProps {
   services: FakeServices;
   /** The saved location, whose magnetic field the sensors simulate. */
-  position?: Coordinates | null;
+  position: Coordinates | null;
 }
 
 const MAX_PITCH_DEGREES = 60;

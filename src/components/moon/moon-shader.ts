@@ -25,8 +25,8 @@ export const MOON_SHADER_SOURCE = `
     float incidence = max(levelIncidence + relief * dot(east, sunDirection), 0);
     // The Lommel-Seeliger law, by which a full moon is as bright at the limb as at the center.
     float reflectance = min(2 * incidence / (max(levelIncidence, 0) + normal.z), 1.1);
-    float terminator = smoothstep(-0.02, 0.1 * normal.z, levelIncidence);
-    return pow(reflectance + 0.0001, 0.45) * terminator;
+    float terminator = smoothstep(-0.03, 0.15 * normal.z, levelIncidence);
+    return sqrt(reflectance) * terminator;
   }
 
   float3 getSurfaceColor(float3 normal, float albedo, float slope) {

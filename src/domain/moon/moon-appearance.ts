@@ -1,5 +1,7 @@
 import { Body, Illumination, MoonPhase } from 'astronomy-engine';
 
+import { ELONGATION_DEGREES } from './lunation';
+
 /** What a drawing of the moon depends on. */
 export interface MoonAppearance {
   /** The sunlit part of the disk, from 0 to 1. */
@@ -9,14 +11,10 @@ export interface MoonAppearance {
   isSouthUp: boolean;
 }
 
-// The moon's ecliptic longitude minus the sun's.
-export const NEW_MOON_ELONGATION_DEGREES = 0;
-export const FULL_MOON_ELONGATION_DEGREES = 180;
-
 export function calculateMoonAppearance(instant: Date, latitude: number): MoonAppearance {
   return {
     illuminatedFraction: Illumination(Body.Moon, instant).phase_fraction,
-    isWaxing: MoonPhase(instant) < FULL_MOON_ELONGATION_DEGREES,
+    isWaxing: MoonPhase(instant) < ELONGATION_DEGREES.full,
     isSouthUp: latitude < 0,
   };
 }

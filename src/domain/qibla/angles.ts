@@ -7,6 +7,11 @@ export function normalizeDegrees(degrees: number): number {
   return getModulo(degrees, DEGREES_PER_TURN);
 }
 
+/** Rounds to a whole degree in `[0, 360)`. */
+export function roundAzimuth(degrees: number): number {
+  return normalizeDegrees(Math.round(degrees));
+}
+
 /** Returns the direction of a horizontal vector, in degrees clockwise from north. */
 export function calculateAzimuth(eastComponent: number, northComponent: number): number {
   return normalizeDegrees(Math.atan2(eastComponent, northComponent) / RADIANS_PER_DEGREE);

@@ -13,8 +13,7 @@ export interface QiblaDirection {
 export type PreciseQibla =
   { status: 'found'; direction: QiblaDirection } | { status: 'atKaaba' } | { status: 'imprecise' };
 
-export const METERS_PER_KM = 1000;
-
+const METERS_PER_KM = 1000;
 const KAABA: Coordinates = { latitude: 21.4225, longitude: 39.8262 };
 const NEAR_KAABA_RADIUS_KM = 50;
 const AT_KAABA_RADIUS_METERS = 200;

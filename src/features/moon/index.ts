@@ -1,6 +1,3 @@
-export function MoonCard(): null {
-  return null;
-}
-export function MoonTile(): null {
-  return null;
-}
+export { MoonCard } from './moon-card';
+export { MoonScreen } from './moon-screen';
+export { MoonTile } from './moon-tile';

@@ -1,8 +1,6 @@
-export function QiblaScreen(): null {
-  return null;
-}
-export function QiblaTile(): null {
-  return null;
-}
+export { CompassInstruction } from './compass-instruction';
+export { NearKaabaView } from './near-kaaba-view';
+export { QiblaScreen } from './qibla-screen';
+export { QiblaTile } from './qibla-tile';
 export { type Compass, useCompass } from './use-compass';
 export { useQibla } from './use-qibla';

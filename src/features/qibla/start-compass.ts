@@ -14,21 +14,35 @@ export interface CompassGuidance {
   status: 'waiting' | 'unavailable' | 'uncalibrated' | CompassReading['status'];
   /** The rotation to the Qibla in whole degrees, for text; right is positive. */
   turnDegrees: number;
+  /** Whether the heading is that of the back camera instead of the top edge. */
+  isUpright: boolean;
 }
 
 interface CompassCallbacks {
   getTarget: () => CompassTarget;
   /** Called for each sample that has a heading. */
   onReading: (reading: CompassReading) => void;
-  /** Called at once for a new status, and at most five times a second for a new angle. */
+  /** Called at once for a new status, and at most five times a second otherwise. */
   onGuidanceChange: (guidance: CompassGuidance) => void;
 }
 
-export const INITIAL_GUIDANCE: CompassGuidance = { status: 'waiting', turnDegrees: 0 };
+export const INITIAL_GUIDANCE: CompassGuidance = {
+  status: 'waiting',
+  turnDegrees: 0,
+  isUpright: false,
+};
 
-const SAMPLES_PER_ANGLE_UPDATE = 6;
+const SAMPLES_PER_UPDATE = 6;
 // Above 0.5, so that noise cannot toggle the text between two whole degrees.
 const MIN_ANGLE_CHANGE_DEGREES = 0.75;
+
+function isGuidanceOutdated(guidance: CompassGuidance, reading: CompassReading | null): boolean {
+  return (
+    reading !== null &&
+    (reading.isUpright !== guidance.isUpright ||
+      Math.abs(reading.turnDegrees - guidance.turnDegrees) >= MIN_ANGLE_CHANGE_DEGREES)
+  );
+}
 
 /** Starts the sensors. Returns the function that stops them and resets the guidance. */
 export function startCompass(
@@ -39,11 +53,15 @@ export function startCompass(
   let reading: CompassReading | null = null;
   let sampleCount = 0;
 
-  function setGuidance(status: CompassGuidance['status'], turnDegrees = 0): void {
+  function setGuidance(status: CompassGuidance['status']): void {
     if (status === 'aligned' && guidance.status !== 'aligned') {
       haptics.playSuccess();
     }
-    guidance = { status, turnDegrees: Math.round(turnDegrees) };
+    guidance = {
+      status,
+      turnDegrees: Math.round(reading?.turnDegrees ?? 0),
+      isUpright: reading?.isUpright ?? false,
+    };
     onGuidanceChange(guidance);
   }
 
@@ -54,12 +72,9 @@ export function startCompass(
       onReading(reading);
     }
     const status = reading?.status ?? 'uncalibrated';
-    const turnDegrees = reading?.turnDegrees ?? 0;
-    const isAngleOutdated =
-      sampleCount % SAMPLES_PER_ANGLE_UPDATE === 0 &&
-      Math.abs(turnDegrees - guidance.turnDegrees) >= MIN_ANGLE_CHANGE_DEGREES;
-    if (status !== guidance.status || isAngleOutdated) {
-      setGuidance(status, turnDegrees);
+    const isUpdateDue = sampleCount % SAMPLES_PER_UPDATE === 0;
+    if (status !== guidance.status || (isUpdateDue && isGuidanceOutdated(guidance, reading))) {
+      setGuidance(status);
     }
   }
 

@@ -8,11 +8,7 @@ import {
 } from 'react-native-reanimated';
 
 import { useIsScreenVisible, useNow } from '../../components';
-import {
-  calculateGeomagneticField,
-  calculateTurn,
-  type QiblaDirection,
-} from '../../domain/qibla';
+import { calculateGeomagneticField, calculateTurn, type QiblaDirection } from '../../domain/qibla';
 import { MS_PER_DAY } from '../../domain/time';
 import { useServices } from '../../services';
 import { type CompassGuidance, INITIAL_GUIDANCE, startCompass } from './start-compass';

@@ -1,0 +1,1 @@
+export { MoonScreen as default } from '../../features/moon';

@@ -1,0 +1,36 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { isNearKaaba } from '../../domain/qibla';
+import { useFormatter } from '../../i18n';
+import { useSavedLocation } from '../../storage';
+import { Screen, ScreenScrollView, TabHeader } from '../../ui';
+import { ArButton } from '../premium';
+import { CompassView } from './compass-view';
+import { NearKaabaView } from './near-kaaba-view';
+import { useQibla } from './use-qibla';
+
+export function QiblaScreen(): ReactNode {
+  const { t } = useLingui();
+  const { language } = useFormatter();
+  const savedLocation = useSavedLocation();
+  const { state, requestPosition } = useQibla();
+  const usesPrecisePosition = state.status === 'found' && isNearKaaba(savedLocation);
+  return (
+    <Screen>
+      <TabHeader
+        title={t`Qibla`}
+        subtitle={usesPrecisePosition ? t`Your precise location` : savedLocation.name[language]}
+      >
+        {state.status === 'found' && <ArButton />}
+      </TabHeader>
+      <ScreenScrollView>
+        {state.status === 'found' ? (
+          <CompassView direction={state.direction} />
+        ) : (
+          <NearKaabaView status={state.status} onRequestPosition={requestPosition} />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
