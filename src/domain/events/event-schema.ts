@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { CalendarSystem } from '../calendar';
 import { PRAYER_TIME_NAMES } from '../prayer';
 import { RECORD_SCHEMA_ENTRIES } from '../records';
-import { type DateFields, MINUTES_PER_DAY, MONTHS_PER_YEAR, WEEKDAYS } from '../time';
+import { type DateFields, isIsoDate, parseIsoDate, MINUTES_PER_DAY, MONTHS_PER_YEAR, WEEKDAYS } from '../time';
 import {
   type CalendarEvent,
   MAX_EVENT_DAYS,
@@ -21,6 +21,13 @@ export const DATE_LIMITS = {
   hijri: { minYear: 1008, maxYear: 2452, maxDay: 30 },
 } satisfies Record<CalendarSystem, object>;
 
+/** Returns whether `text` is an ISO date on which an event can start. */
+export function isEventDate(text: string): boolean {
+  const { minYear, maxYear } = DATE_LIMITS.gregorian;
+  const { year } = parseIsoDate(text);
+  return isIsoDate(text) && year >= minYear && year <= maxYear;
+}
+
 function createIntegerSchema(minimum: number, maximum: number): v.GenericSchema<number> {
   return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
 }
@@ -28,6 +35,8 @@ function createIntegerSchema(minimum: number, maximum: number): v.GenericSchema<
 function removeDuplicates<Value>(values: Value[]): Value[] {
   return [...new Set(values)];
 }
+
+export const notesSchema = v.pipe(v.string(), v.maxLength(MAX_NOTES_LENGTH));
 
 const weekdaySchema = v.picklist(WEEKDAYS);
 const durationSchema = createIntegerSchema(0, MAX_EVENT_DAYS * MINUTES_PER_DAY);
@@ -87,7 +96,7 @@ function createEventSchema(calendar: CalendarSystem): v.GenericSchema<unknown, C
   return v.pipe(
     v.object({
       ...RECORD_SCHEMA_ENTRIES,
-      notes: v.pipe(v.string(), v.maxLength(MAX_NOTES_LENGTH)),
+      notes: notesSchema,
       calendar: v.literal(calendar),
       start: dateSchema,
       time: timeSchema,

@@ -1,16 +1,9 @@
-import {
-  convertToEpochDay,
-  convertToIsoDate,
-  getGregorianMonthStart,
-  getMonthIndex,
-  type IsoDate,
-  MINUTES_PER_DAY,
-} from '../time';
+import { convertToEpochDay, convertToIsoDate, type IsoDate, MINUTES_PER_DAY } from '../time';
 import type { CalendarEvent } from './event';
-import { DATE_LIMITS } from './event-schema';
 import type { ExpansionContext } from './expansion-context';
 import {
   compareOccurrences,
+  coversDayRange,
   createOccurrence,
   getDurationMinutes,
   getLastCoveredDay,
@@ -18,11 +11,10 @@ import {
   getWallDay,
   type Occurrence,
 } from './occurrence';
-import { type DayRange, getSeriesRange, listSeriesDays } from './series-days';
+import { type DayRange, listSeriesDays } from './series-days';
 
 // The phone's zone can be 26 hours from the saved location's, and Isha can fall after midnight.
-const MAX_PRAYER_SHIFT_DAYS = 2;
-const INITIAL_SEARCH_DAYS = 32;
+export const MAX_PRAYER_SHIFT_DAYS = 2;
 
 function createDayRange(firstDate: IsoDate, lastDate: IsoDate): DayRange {
   return { firstDay: convertToEpochDay(firstDate), lastDay: convertToEpochDay(lastDate) };
@@ -40,7 +32,8 @@ export function listCandidateDays(
   return listSeriesDays(event, range, context.hijriAdjustmentDays);
 }
 
-function listOccurrences(
+/** Returns the occurrences of `event` that cover a day of `range`, in the order of the series. */
+export function listOccurrences(
   event: CalendarEvent,
   range: DayRange,
   context: ExpansionContext,
@@ -49,8 +42,7 @@ function listOccurrences(
     .map((day) => createOccurrence(event, day, context))
     .filter(
       ({ startWallMinute, endWallMinute }) =>
-        getWallDay(startWallMinute) <= range.lastDay &&
-        getLastCoveredDay(startWallMinute, endWallMinute) >= range.firstDay,
+coversDayRange(startWallMinute, endWallMinute, range),
     );
 }
 
@@ -88,50 +80,4 @@ export function findEventDates(
     }
   }
   return new Set([...coveredDays].map(convertToIsoDate));
-}
-
-/** Returns up to `count` occurrences that cover `firstDate` or a later date, however distant. */
-export function listNextOccurrences(
-  event: CalendarEvent,
-  firstDate: IsoDate,
-  count: number,
-  context: ExpansionContext,
-): Occurrence[] {
-  const series = getSeriesRange(event, context.hijriAdjustmentDays);
-  const firstDay = Math.max(convertToEpochDay(firstDate), series.firstDay - MAX_PRAYER_SHIFT_DAYS);
-  const calendarEnd = getGregorianMonthStart(getMonthIndex(DATE_LIMITS.gregorian.maxYear + 1, 1));
-  const searchEnd = Math.min(series.lastDay + MAX_PRAYER_SHIFT_DAYS, calendarEnd);
-  for (let dayCount = INITIAL_SEARCH_DAYS; ; dayCount *= 2) {
-    const lastDay = firstDay + dayCount;
-    const occurrences = listOccurrences(event, { firstDay, lastDay }, context);
-    if (occurrences.length >= count || lastDay >= searchEnd) {
-      return occurrences.slice(0, count);
-    }
-  }
-}
-
-/** Returns the occurrence whose `date` is `date`, or null if the series has none. */
-export function findOccurrence(
-  event: CalendarEvent,
-  date: IsoDate,
-  context: ExpansionContext,
-): Occurrence | null {
-  const [day] = listSeriesDays(event, createDayRange(date, date), context.hijriAdjustmentDays);
-  return day === undefined ? null : createOccurrence(event, day, context);
-}
-
-/** Returns the next occurrence from `date`, else the last one before it, else null. */
-export function findNearestOccurrence(
-  event: CalendarEvent,
-  date: IsoDate,
-  context: ExpansionContext,
-): Occurrence | null {
-  const [nextOccurrence] = listNextOccurrences(event, date, 1, context);
-  if (nextOccurrence) {
-    return nextOccurrence;
-  }
-  const { firstDay } = getSeriesRange(event, context.hijriAdjustmentDays);
-  const pastRange = { firstDay, lastDay: convertToEpochDay(date) + MAX_PRAYER_SHIFT_DAYS };
-  const lastDay = listSeriesDays(event, pastRange, context.hijriAdjustmentDays).at(-1);
-  return lastDay === undefined ? null : createOccurrence(event, lastDay, context);
 }

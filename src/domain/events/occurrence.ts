@@ -2,6 +2,7 @@ import { getModulo } from '../math';
 import { convertToInstant, convertToIsoDate, type IsoDate, MINUTES_PER_DAY } from '../time';
 import type { CalendarEvent, EventTime } from './event';
 import type { ExpansionContext } from './expansion-context';
+import type { DayRange } from './series-days';
 
 /**
  * A wall minute is a reading of the phone's clock: `epochDay * 1440 + minuteOfDay`. The end is
@@ -56,6 +57,18 @@ export function getStartWallMinute(
 /** Returns the last epoch day that an interval covers. An end at midnight covers no new day. */
 export function getLastCoveredDay(startWallMinute: number, endWallMinute: number): number {
   return getWallDay(Math.max(startWallMinute, endWallMinute - 1));
+}
+
+export function coversDayRange(
+  startWallMinute: number,
+  endWallMinute: number,
+  { firstDay, lastDay }: DayRange,
+): boolean {
+  const rangeStart = firstDay * MINUTES_PER_DAY;
+  return (
+    startWallMinute < (lastDay + 1) * MINUTES_PER_DAY &&
+    (endWallMinute > rangeStart || startWallMinute === rangeStart)
+  );
 }
 
 export function getCoveredDates({ startWallMinute, endWallMinute }: Occurrence): {

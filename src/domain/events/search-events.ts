@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '../text';
 import { convertToEpochDay, type IsoDate } from '../time';
 import type { CalendarEvent } from './event';
-import { findNearestOccurrence } from './expand-occurrences';
+import { findNearestOccurrence } from './find-occurrences';
 import type { ExpansionContext } from './expansion-context';
 import { compareOccurrences, getLastCoveredDay, type Occurrence } from './occurrence';
 

@@ -7,7 +7,7 @@ import {
   getMonthIndex,
   MONTHS_PER_YEAR,
 } from '../time';
-import { type CalendarEvent, LAST_ORDINAL, type Recurrence } from './event';
+import { type CalendarEvent, LAST_ORDINAL, type Recurrence, type RecurrencePattern } from './event';
 
 /** Epoch days, both included. */
 export interface DayRange {
@@ -78,15 +78,27 @@ function listDaysByCycle(
   return days.filter((day) => !deletedDays.has(day));
 }
 
-function findDayInMonth(recurrence: Recurrence, dayOfMonth: number, month: DayRange): number {
-  if (recurrence.frequency !== 'monthlyByWeekday') {
+export function getMonthRange(
+  monthIndex: number,
+  calendar: CalendarSystem,
+  hijriAdjustmentDays: number,
+): DayRange {
+  return {
+    firstDay: getMonthStart(monthIndex, calendar, hijriAdjustmentDays),
+    lastDay: getMonthStart(monthIndex + 1, calendar, hijriAdjustmentDays) - 1,
+  };
+}
+
+/** Returns the nth weekday of `month` if `pattern` names one, and otherwise the clamped `dayOfMonth`. */
+export function findDayInMonth(pattern: RecurrencePattern | null, dayOfMonth: number, month: DayRange): number {
+  if (pattern?.frequency !== 'monthlyByWeekday') {
     return Math.min(month.firstDay + dayOfMonth - 1, month.lastDay);
   }
   const weekStart =
-    recurrence.ordinal === LAST_ORDINAL
+    pattern.ordinal === LAST_ORDINAL
       ? month.lastDay + 1 - DAYS_PER_WEEK
-      : month.firstDay + (recurrence.ordinal - 1) * DAYS_PER_WEEK;
-  return weekStart + getModulo(recurrence.weekday - getEpochWeekday(weekStart), DAYS_PER_WEEK);
+      : month.firstDay + (pattern.ordinal - 1) * DAYS_PER_WEEK;
+  return weekStart + getModulo(pattern.weekday - getEpochWeekday(weekStart), DAYS_PER_WEEK);
 }
 
 /**
@@ -109,10 +121,8 @@ function listDaysByMonth(
   const deletedIndexes = exceptions.map(({ year, month }) => getMonthIndex(year, month));
   const days: number[] = [];
   for (let monthIndex = firstIndex; monthIndex <= lastIndex; monthIndex += step) {
-    const day = findDayInMonth(recurrence, start.day, {
-      firstDay: getMonthStart(monthIndex, calendar, hijriAdjustmentDays),
-      lastDay: getMonthStart(monthIndex + 1, calendar, hijriAdjustmentDays) - 1,
-    });
+    const month = getMonthRange(monthIndex, calendar, hijriAdjustmentDays);
+    const day = findDayInMonth(recurrence, start.day, month);
     if (day >= firstDay && day <= lastDay && !deletedIndexes.includes(monthIndex)) {
       days.push(day);
     }
@@ -120,14 +130,15 @@ function listDaysByMonth(
   return days;
 }
 
-/** Returns a range that holds every day of the series. `lastDay` is `Infinity` if it never ends. */
+/** Returns the start and the end of the rule, whatever is deleted. An endless rule ends at `Infinity`. */
 export function getSeriesRange(
   { calendar, start, recurrence }: CalendarEvent,
   hijriAdjustmentDays: number,
 ): DayRange {
   const end = recurrence === null ? start : recurrence.until;
+  const month = getMonthRange(getMonthIndex(start.year, start.month), calendar, hijriAdjustmentDays);
   return {
-    firstDay: resolveEpochDay({ ...start, day: 1 }, calendar, hijriAdjustmentDays),
+    firstDay: findDayInMonth(recurrence, start.day, month),
     lastDay: end === null ? Infinity : resolveEpochDay(end, calendar, hijriAdjustmentDays),
   };
 }

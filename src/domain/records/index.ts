@@ -1,1 +1,2 @@
 export * from './record-schema';
+export * from './merge-records';

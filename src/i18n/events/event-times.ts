@@ -19,13 +19,17 @@ interface OccurrenceTimeOptions {
   date?: IsoDate;
 }
 
-/** Returns "20 min" below an hour, and otherwise the full duration. */
-export function formatShortDuration(i18n: I18n, formatter: Formatter, minuteCount: number): string {
-  if (minuteCount >= MINUTES_PER_HOUR) {
-    return formatter.formatDuration(minuteCount);
-  }
+/** Returns "90 min". */
+export function formatMinutes(i18n: I18n, formatter: Formatter, minuteCount: number): string {
   const minuteText = formatter.formatNumber(minuteCount);
   return i18n.t(msg`${plural(minuteCount, { other: `${minuteText} min` })}`);
+}
+
+/** Returns "20 min" below an hour, and otherwise the full duration. */
+export function formatShortDuration(i18n: I18n, formatter: Formatter, minuteCount: number): string {
+  return minuteCount < MINUTES_PER_HOUR
+    ? formatMinutes(i18n, formatter, minuteCount)
+    : formatter.formatDuration(minuteCount);
 }
 
 /** Returns "20 min after Asr". */

@@ -1,1 +1,3 @@
 export * from './event-times';
+export * from './recurrence-text';
+export * from './reminder-text';

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CalendarEvent } from '../../domain/events';
-import type { OrganizerRecord } from '../../domain/records';
+import { mergeRecords } from '../../domain/records';
 import type { Task } from '../../domain/tasks/task';
 import type { Services } from '../../services';
 import {
@@ -29,19 +29,6 @@ export interface OrganizerStore extends Omit<StoreApi<OrganizerState>, 'setState
   retryLoading: () => Promise<void>;
   /** Writes `changes` in one transaction. Returns false, and changes nothing, if that fails. */
   saveChanges: (changes: OrganizerChanges) => boolean;
-}
-
-function mergeRecords<Item extends OrganizerRecord>(
-  records: readonly Item[],
-  savedRecords: readonly Item[] = [],
-  deletedIds: readonly string[] = [],
-): readonly Item[] {
-  if (savedRecords.length === 0 && deletedIds.length === 0) {
-    return records;
-  }
-  const savedById = new Map(savedRecords.map((record) => [record.id, record]));
-  const removedIds = new Set([...deletedIds, ...savedById.keys()]);
-  return [...records.filter(({ id }) => !removedIds.has(id)), ...savedById.values()];
 }
 
 /** Keeps every event and task in memory. The database is opened at the first load or save. */
