@@ -10,6 +10,7 @@ import type { FakeServices } from '../stand-ins';
 import { FakeFontFiles } from '../stand-ins/fake-font-files';
 import { browserFontFiles } from './browser-font-files';
 import { createBrowserServices } from './browser-services';
+import { CameraScene } from './camera-scene';
 import { emulateFontScale } from './font-scale';
 import { PreviewRoot } from './preview-root';
 
@@ -63,6 +64,7 @@ export function startPreview(): void {
     ...(theme && { appearance: theme }),
   });
   services.logger.logError = console.warn;
+  services.camera.picture = <CameraScene />;
   const runtime = createAppRuntime(services);
   registerRootComponent(() => <PreviewRoot runtime={runtime} services={services} />);
 }

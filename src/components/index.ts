@@ -2,6 +2,7 @@ export * from './card-pair';
 export * from './clock-time';
 export * from './dates';
 export * from './mosque-paths';
+export * from './organizer-gate';
 export * from './prayer-icons';
 export * from './sky';
 export * from './tabular-calendar-note';

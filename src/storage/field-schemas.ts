@@ -1,12 +1,6 @@
 import * as v from 'valibot';
 
-export function createNumberSchema(minimum: number, maximum: number): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.minValue(minimum), v.maxValue(maximum));
-}
-
-export function createIntegerSchema(minimum: number, maximum: number): v.GenericSchema<number> {
-  return v.pipe(createNumberSchema(minimum, maximum), v.integer());
-}
+export { createIntegerSchema, createNumberSchema } from '../domain/math';
 
 /** For a nested object whose fields all have fallbacks: if it is missing or no object, they all apply. */
 export function createGroupSchema<Group>(

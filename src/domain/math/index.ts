@@ -1,2 +1,3 @@
 export * from './arithmetic';
 export * from './array-element';
+export * from './number-schemas';

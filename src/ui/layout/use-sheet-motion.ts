@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { ViewStyle } from 'react-native';
+import { Keyboard, type ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   type AnimatedStyle,
@@ -35,6 +35,8 @@ export function useSheetMotion(isOpen: boolean, onClose: () => void): SheetMotio
 
   useEffect(() => {
     if (isOpen) {
+      // Otherwise iOS brings a form's keyboard back when the sheet closes.
+      Keyboard.dismiss();
       dragDistance.set(0);
       openFraction.set(withSpring(1, SPRING));
       return;
