@@ -4,7 +4,6 @@ import type { CalendarEvent, EventTime } from './event';
 import { listCandidateDays, listOccurrences } from './expand-occurrences';
 import type { ExpansionContext } from './expansion-context';
 import {
-  compareOccurrences,
   coversDayRange,
   createOccurrence,
   getDurationMinutes,
@@ -22,6 +21,11 @@ export interface Conflict {
   otherOccurrence: Occurrence;
   /** The number of occurrences of the checked event that overlap the other event. */
   overlapCount: number;
+}
+
+/** Returns the wall minute at which the earliest overlap begins. */
+export function getOverlapStart({ occurrence, otherOccurrence }: Conflict): number {
+  return Math.max(occurrence.startWallMinute, otherOccurrence.startWallMinute);
 }
 
 /** Returns false if the two times overlap on no pair of dates, which spares the expansion. */
@@ -85,5 +89,5 @@ export function findConflicts(
   return storedEvents
     .filter(({ id, time }) => id !== event.id && canTimesOverlap(event.time, time))
     .flatMap((otherEvent) => findConflict(occurrences, otherEvent, range, context) ?? [])
-    .sort((first, second) => compareOccurrences(first.otherOccurrence, second.otherOccurrence));
+    .sort((first, second) => getOverlapStart(first) - getOverlapStart(second));
 }
