@@ -12,6 +12,7 @@ import { QIBLA_SCENARIOS } from './qibla';
 import { QURAN_SCENARIOS } from './quran';
 import type { Scenarios } from './scenario';
 import { SETTINGS_SCENARIOS } from './settings';
+import { TASK_SCENARIOS } from './tasks';
 import { TOOLS_SCENARIOS } from './tools';
 import { WALLPAPER_SCENARIOS } from './wallpaper';
 
@@ -30,5 +31,6 @@ export const SCENARIOS: Scenarios = {
   ...PREMIUM_SCENARIOS,
   ...WALLPAPER_SCENARIOS,
   ...BACKUP_SCENARIOS,
+  ...TASK_SCENARIOS,
   ...TOOLS_SCENARIOS,
 };

@@ -1,6 +1,3 @@
-export function CalendarScreen(): null {
-  return null;
-}
-export function TodayAgenda(): null {
-  return null;
-}
+export { CalendarScreen } from './calendar-screen';
+export { EventSearchScreen } from './event-search-screen';
+export { TodayAgenda } from './today-agenda';

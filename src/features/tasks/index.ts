@@ -1,3 +1,4 @@
-export function TasksTile(): null {
-  return null;
-}
+export { TaskEditorScreen } from './task-editor-screen';
+export { TaskRow } from './task-row';
+export { TasksScreen } from './tasks-screen';
+export { TasksTile } from './tasks-tile';

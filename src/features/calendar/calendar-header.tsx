@@ -1,0 +1,109 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { ArrowsDownUpIcon } from 'phosphor-react-native/src/icons/ArrowsDownUp';
+import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { MonthPicker } from '../../components';
+import { getMonthBounds, getOtherCalendar } from '../../domain/calendar';
+import type { IsoDate } from '../../domain/time';
+import { useFormatter } from '../../i18n';
+import { useSetting, useStores } from '../../storage';
+import {
+  ContentColumn,
+  Icon,
+  ICON_SIZE,
+  IconButton,
+  Sheet,
+  SPACING,
+  Text,
+  Touchable,
+} from '../../ui';
+
+// A title with more characters per point of screen width would wrap in the large type.
+const MAX_TITLE_CHARACTERS_PER_POINT = 0.036;
+
+interface CalendarHeaderProps {
+  date: IsoDate;
+  onSelect: (date: IsoDate) => void;
+}
+
+export function CalendarHeader({ date, onSelect }: CalendarHeaderProps): ReactNode {
+  const { t } = useLingui();
+  const { settings } = useStores();
+  const otherCalendar = getOtherCalendar(useSetting('primaryCalendar'));
+  return (
+    <ContentColumn style={styles.header}>
+      <MonthButton date={date} onSelect={onSelect} />
+      <IconButton
+        icon={ArrowsDownUpIcon}
+        label={
+          otherCalendar === 'hijri' ? t`Show the Hijri calendar` : t`Show the Gregorian calendar`
+        }
+        onPress={() => settings.updateState({ primaryCalendar: otherCalendar })}
+        testID="switch-calendar"
+      />
+      <IconButton
+        icon={PlusIcon}
+        label={t`New event`}
+        variant="primary"
+        onPress={() => router.push({ pathname: '/events/new', params: { date } })}
+        testID="new-event"
+      />
+    </ContentColumn>
+  );
+}
+
+function MonthButton({ date, onSelect }: CalendarHeaderProps): ReactNode {
+  const { t } = useLingui();
+  const { formatDateRange, formatMonth } = useFormatter();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const calendar = useSetting('primaryCalendar');
+  const [firstDate, lastDate] = getMonthBounds(
+    date,
+    calendar,
+    useSetting('prayer').hijriAdjustmentDays,
+  );
+  const title = formatMonth(date, calendar);
+  const isTitleLong = title.length > MAX_TITLE_CHARACTERS_PER_POINT * useSafeAreaFrame().width;
+
+  function selectMonth(dateInMonth: IsoDate): void {
+    onSelect(dateInMonth);
+    setIsPickerOpen(false);
+  }
+
+  return (
+    <>
+      <Touchable
+        accessibilityHint={t`Go to a month`}
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.month}
+        testID="month-title"
+      >
+        <View style={styles.titleRow}>
+          <Text role="heading" variant={isTitleLong ? 'headline' : 'title'} style={styles.title}>
+            {title}
+          </Text>
+          <Icon glyph={CaretDownIcon} color="textSecondary" size={ICON_SIZE.small} />
+        </View>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {formatDateRange(firstDate, lastDate, getOtherCalendar(calendar), { includesYear: true })}
+        </Text>
+      </Touchable>
+      <Sheet title={t`Go to a month`} isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)}>
+        <MonthPicker date={date} calendar={calendar} onSelect={selectMonth} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  month: { flex: 1, paddingStart: SPACING.xs },
+  // The same height for both title sizes, so that the grid stays in place.
+  titleRow: { minHeight: 45, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flexShrink: 1 },
+});

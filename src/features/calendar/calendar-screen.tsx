@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TabularCalendarNote, useToday } from '../../components';
+import { OrganizerError } from '../../components/events';
+import { useOrganizer, usePhoneTimeZone } from '../../storage';
+import { GroupItem, Screen, ScreenList, SPACING } from '../../ui';
+import { AgendaRow } from './agenda-row';
+import { CalendarHeader } from './calendar-header';
+import { DayHeading } from './day-heading';
+import { EmptyDay } from './empty-day';
+import { MonthCard } from './month-card';
+import { useAgenda } from './use-agenda';
+import { useSelectedDate } from './use-selected-date';
+
+export function CalendarScreen(): ReactNode {
+  const { status } = useOrganizer();
+  const today = useToday(usePhoneTimeZone());
+  const [date, selectDate] = useSelectedDate(today);
+  const items = useAgenda(date, today);
+  return (
+    <Screen>
+      <CalendarHeader date={date} onSelect={selectDate} />
+      <ScreenList
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.kind}
+        renderItem={({ item, index }) => (
+          <GroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+            <AgendaRow item={item} date={date} today={today} />
+          </GroupItem>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {status === 'failed' && <OrganizerError isCompact />}
+            <MonthCard date={date} onSelect={selectDate} />
+            <TabularCalendarNote date={date} />
+            <DayHeading date={date} today={today} onSelect={selectDate} />
+          </View>
+        }
+        ListEmptyComponent={status === 'ready' ? <EmptyDay date={date} /> : null}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,59 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MonthGrid } from '../../components';
+import { addMonths, getMonthBounds } from '../../domain/calendar';
+import { findEventDates } from '../../domain/events';
+import { listOccasions } from '../../domain/occasions';
+import { type IsoDate, listDates } from '../../domain/time';
+import { useExpansionContext, useOrganizer, useSetting } from '../../storage';
+import { Card, SPACING, SwipeArea } from '../../ui';
+
+function useMarkedDates(
+  firstDate: IsoDate,
+  lastDate: IsoDate,
+): Record<'occasionDates' | 'entryDates', Set<IsoDate>> {
+  const { events, tasks } = useOrganizer();
+  const context = useExpansionContext();
+  return useMemo(() => {
+    const occasions = listOccasions(firstDate, lastDate, context.hijriAdjustmentDays);
+    const taskDates = tasks.flatMap(({ dueDate, isDone }) => (isDone ? [] : (dueDate ?? [])));
+    return {
+      occasionDates: new Set(
+        occasions.flatMap((occasion) => listDates(occasion.firstDate, occasion.lastDate)),
+      ),
+      entryDates: new Set([...findEventDates(events, firstDate, lastDate, context), ...taskDates]),
+    };
+  }, [context, events, firstDate, lastDate, tasks]);
+}
+
+interface MonthCardProps {
+  date: IsoDate;
+  onSelect: (date: IsoDate) => void;
+}
+
+export function MonthCard({ date, onSelect }: MonthCardProps): ReactNode {
+  const calendar = useSetting('primaryCalendar');
+  const { hijriAdjustmentDays } = useSetting('prayer');
+  const markedDates = useMarkedDates(...getMonthBounds(date, calendar, hijriAdjustmentDays));
+  return (
+    <Card style={styles.card}>
+      <SwipeArea
+        onSwipe={(step) => onSelect(addMonths(date, step, calendar, hijriAdjustmentDays))}
+        testID="month-swipe"
+      >
+        <MonthGrid
+          monthDate={date}
+          calendar={calendar}
+          selectedDate={date}
+          onSelect={onSelect}
+          {...markedDates}
+        />
+      </SwipeArea>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 6, paddingVertical: SPACING.sm },
+});
