@@ -1,9 +1,8 @@
 import { getElement } from '../math';
-import type { LocalizedName } from '../text';
+import { convertToLatinDigits, type LocalizedName } from '../text';
 
 export const AYAH_COUNT = 6236;
 export const PAGE_COUNT = 604;
-export const JUZ_COUNT = 30;
 
 /** The position of an ayah in the whole Quran, from 1 to `AYAH_COUNT`. */
 export type AyahId = number;
@@ -70,4 +69,20 @@ export function getPageFirstAyahId(metadata: QuranMetadata, pageNumber: number):
 
 export function getPageLastAyahId(metadata: QuranMetadata, pageNumber: number): AyahId {
   return pageNumber === PAGE_COUNT ? AYAH_COUNT : getPageFirstAyahId(metadata, pageNumber + 1) - 1;
+}
+
+function parseOrdinal(text: string, maximum: number): number | null {
+  const digits = convertToLatinDigits(text).trim();
+  const value = Number(digits);
+  return /^\d+$/.test(digits) && value >= 1 && value <= maximum ? value : null;
+}
+
+/** Accepts both digit sets. Returns null unless `text` is an integer from 1 to `PAGE_COUNT`. */
+export function parsePageNumber(text: string): number | null {
+  return parseOrdinal(text, PAGE_COUNT);
+}
+
+/** Returns null unless `text` is an integer from 1 to `AYAH_COUNT`. */
+export function parseAyahId(text: string): AyahId | null {
+  return parseOrdinal(text, AYAH_COUNT);
 }
