@@ -34,14 +34,15 @@ const WORD_RULES: Rule[] = [
   [/w\b/g, 'wA'], // جاءوا, سعوا
   [/Hy\b/g, 'HyY'], // يحيي
   [/al(yl|Aty|AQy|Van|Vyn aDlana)\b/g, 'alL$1'], // الليل, اللاتي, اللائي, اللذان, اللذين
-  [/\b(w?r|wnQ|trA|ld|(?:al)?aqS|ttr|Tg)a\b/g, '$1M'], // رأى, نأى, لدى, أقصى, طغى
+  [/\b(w?ra)\b/g, '$1Y'], // رأى
+  [/\b(wnQ|trA|ld|(?:al)?aqS|ttr|Tg)a\b/g, '$1M'], // نأى, لدى, أقصى, طغى
   [/\b([wf])sQl/g, '$1AsQl'], // واسأل
   [/mlaYh/g, 'mlQYh'], // ملئه
   [/\bltxVt/g, 'lAtxVt'], // لاتخذت
   [/\blQykh/g, 'AlQykh'], // الأيكة
   [/\baEjmy wErby/g, 'AaEjmy wErby'], // أأعجمي
   [/\bybnwm/g, 'yAAbnOm'], // يا ابن أم
-  [/\bwalwA/g, 'waNlw'], // وأن لو
+  [/\bwalwA\b/g, 'waNlw'], // وأن لو
   // An open ta for a modern ta marbuta (رحمة, نعمة, امرأة, سنة).
   [/(rHm|nEm|amra|sn|lEn|klm|mESy|cjr|qr|jn|fTr|bqy|abn|gyAb|mrDa|jmAl|byn)t\b/g, '$1P'],
   // Two words that the modern spelling may join (أينما, كلما, حيثما, لكيلا).

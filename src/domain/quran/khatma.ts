@@ -31,6 +31,8 @@ export interface KhatmaProgress {
   remainingDayCount: number;
   /** The pages that remained this morning, divided by the remaining days. */
   portion: { firstPageNumber: number; pageCount: number; readPageCount: number };
+  /** Today's portion or, once that is done, the portion of each remaining day. */
+  dailyPageCount: number;
   /** Positive: pages read beyond the schedule of today. Negative: pages due before today. */
   leadPageCount: number;
 }
@@ -72,33 +74,42 @@ function countLeadPages({ planStart, targetDate, readPageCount }: Khatma, today:
   return readPageCount - clampNumber(readPageCount, dueByYesterday, dueByToday);
 }
 
-function getStatus(progress: Omit<KhatmaProgress, 'status'>): KhatmaProgress['status'] {
-  if (progress.remainingPageCount === 0) {
+function getStatus(khatma: Khatma, today: IsoDate, isPortionDone: boolean): KhatmaProgress['status'] {
+  if (khatma.readPageCount === PAGE_COUNT) {
     return 'complete';
   }
-  if (progress.remainingDayCount === 0) {
+  if (today > khatma.targetDate) {
     return 'overdue';
   }
-  return progress.portion.readPageCount >= progress.portion.pageCount ? 'portionDone' : 'active';
+  return isPortionDone ? 'portionDone' : 'active';
+}
+
+function countDailyPages(readPageCount: number, dayCount: number): number {
+  return Math.ceil((PAGE_COUNT - readPageCount) / Math.max(dayCount, 1));
 }
 
 export function getKhatmaProgress(khatma: Khatma, today: IsoDate): KhatmaProgress {
   const { readPageCount, targetDate } = khatma;
   const morningPageCount = getDayStart(khatma, today).readPageCount;
   const remainingDayCount = Math.max(countDaysBetween(today, targetDate) + 1, 0);
-  const progress = {
+  const portion = {
+    firstPageNumber: morningPageCount + 1,
+    pageCount: countDailyPages(morningPageCount, remainingDayCount),
+    readPageCount: readPageCount - morningPageCount,
+  };
+  const isPortionDone = portion.readPageCount >= portion.pageCount;
+  return {
+    status: getStatus(khatma, today, isPortionDone),
     fraction: Math.floor((100 * readPageCount) / PAGE_COUNT) / 100,
     nextPageNumber: Math.min(readPageCount + 1, PAGE_COUNT),
     remainingPageCount: PAGE_COUNT - readPageCount,
     remainingDayCount,
-    portion: {
-      firstPageNumber: morningPageCount + 1,
-      pageCount: Math.ceil((PAGE_COUNT - morningPageCount) / Math.max(remainingDayCount, 1)),
-      readPageCount: readPageCount - morningPageCount,
-    },
+    portion,
+    dailyPageCount: isPortionDone
+      ? countDailyPages(readPageCount, remainingDayCount - 1)
+      : portion.pageCount,
     leadPageCount: countLeadPages(khatma, today),
   };
-  return { ...progress, status: getStatus(progress) };
 }
 
 /** Returns the last day of the current or next Ramadan. */

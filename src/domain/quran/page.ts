@@ -7,7 +7,7 @@ import {
   type QuranMetadata,
   type Surah,
 } from './metadata';
-import { getAyahText, type QuranText, splitWords } from './text';
+import { BASMALAH_AYAH_ID, getAyahText, type QuranText, splitWords } from './text';
 
 export const LINES_PER_PAGE = 15;
 
@@ -44,11 +44,21 @@ export interface PageSection {
   endsSurah: boolean;
 }
 
-export function listAyahWords(ayahText: string, ayahId: AyahId, ayahNumber: number): PageWord[] {
-  return splitWords(ayahText).map((text, index, words) => ({
-    text,
+export function listAyahWords(metadata: QuranMetadata, text: Pick<QuranText, 'ayat'>, ayahId: AyahId): PageWord[] {
+  const { ayahNumber } = locateAyah(metadata, ayahId);
+  return splitWords(getAyahText(text, ayahId)).map((word, index, words) => ({
+    text: word,
     ayahId,
     markerNumber: index === words.length - 1 ? ayahNumber : null,
+  }));
+}
+
+/** Returns the basmalah that precedes a surah, which has no ayah marker. */
+export function listBasmalahWords(text: QuranText): PageWord[] {
+  return splitWords(getAyahText(text, BASMALAH_AYAH_ID)).map((word) => ({
+    text: word,
+    ayahId: BASMALAH_AYAH_ID,
+    markerNumber: null,
   }));
 }
 
@@ -76,7 +86,7 @@ export function listPageSections(
     return {
       headingLines: firstAyahId === surah.firstAyahId ? listHeadingLines(surah) : [],
       words: ayahIds.flatMap((ayahId) =>
-        listAyahWords(getAyahText(text, ayahId), ayahId, ayahId - surah.firstAyahId + 1),
+        listAyahWords(metadata, text, ayahId),
       ),
       endsSurah: lastAyahId === surahLastAyahId,
     };

@@ -1,14 +1,17 @@
+import { clampNumber } from '../math';
 import { normalizeSearchText } from '../text';
 import type { AyahId } from './metadata';
 import { transliterateLetter, VARIANT_SYMBOLS } from './search-alphabet';
 
 const MIN_QUERY_LETTER_COUNT = 2;
+const EXCERPT_WORD_COUNT = 16;
 const VARIANTS = Object.values(VARIANT_SYMBOLS);
 const OPTIONAL_SYMBOLS = VARIANTS.map(({ symbol, isOptional }) => (isOptional ? symbol : '')).join('');
 const WORD_SEPARATORS = ` \n${VARIANT_SYMBOLS.optionalSpace.symbol}`;
 const WORD_SEPARATOR_PATTERN = new RegExp(`[${WORD_SEPARATORS}]`);
 
 export interface TextMatch {
+  kind: 'text';
   ayahId: AyahId;
   /** The offsets of the match in the search index. */
   start: number;
@@ -55,7 +58,7 @@ export function searchText(index: string, query: string): TextMatch[] {
     const startsWord = start === 0 || WORD_SEPARATORS.includes(index.charAt(start - 1));
     const matches = startsWord && match[1] !== undefined ? wholeMatches : partialMatches;
     if (!matches.has(ayahId)) {
-      matches.set(ayahId, { ayahId, start, end: pattern.lastIndex });
+      matches.set(ayahId, { kind: 'text', ayahId, start, end: pattern.lastIndex });
     }
   }
   return [
@@ -76,4 +79,12 @@ export function getMatchedWords(index: string, { start, end }: TextMatch): WordR
     return index.slice(lineStart, offset).split(WORD_SEPARATOR_PATTERN).length;
   }
   return { start: countWordsUpTo(start) - 1, end: countWordsUpTo(end) };
+}
+
+/** Returns the words that a search result shows: `matched`, and the words around it. */
+export function getExcerptRange(ayahWordCount: number, matched: WordRange): WordRange {
+  const length = Math.min(Math.max(EXCERPT_WORD_COUNT, matched.end - matched.start), ayahWordCount);
+  const centeredStart = Math.ceil((matched.start + matched.end - length) / 2);
+  const start = clampNumber(centeredStart, 0, ayahWordCount - length);
+  return { start, end: start + length };
 }

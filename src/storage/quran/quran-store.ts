@@ -10,7 +10,8 @@ import {
 interface QuranStore extends PersistedStore<QuranState> {
   saveLastRead: (ayahId: AyahId, now: Date) => void;
   addBookmark: (ayahId: AyahId, now: Date) => void;
-  removeBookmark: (ayahId: AyahId) => void;
+  /** Returns false if the write fails. */
+  removeBookmark: (ayahId: AyahId) => boolean;
   /** Returns false if the write fails. */
   saveKhatma: (khatma: Khatma, now: Date) => boolean;
   updatePreferences: (changes: Partial<QuranPreferences>) => void;
@@ -40,9 +41,7 @@ export function createQuranStores(persistence: Persistence): QuranStores {
       const bookmark = { id: getBookmarkId(ayahId), ayahId, updatedAt: now.toISOString() };
       store.updateState({ bookmarks: [...listOtherBookmarks(ayahId), bookmark] });
     },
-    removeBookmark: (ayahId) => {
-      store.updateState({ bookmarks: listOtherBookmarks(ayahId) });
-    },
+    removeBookmark: (ayahId) => store.updateState({ bookmarks: listOtherBookmarks(ayahId) }),
     saveKhatma: (khatma, now) =>
       store.updateState({ khatma: { ...khatma, updatedAt: now.toISOString() } }),
     updatePreferences: (changes) => {

@@ -1,0 +1,1 @@
+export { KhatmaScreen as default } from '../../../features/quran';

@@ -1,0 +1,82 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import {
+  type AyahId,
+  getExcerptRange,
+  getMatchedWords,
+  listAyahWords,
+  locateAyah,
+  type TextMatch,
+} from '../../../domain/quran';
+import { useFormatter } from '../../../i18n';
+import { loadQuranMetadata, loadQuranSearchIndex, loadQuranText } from '../../../storage';
+import { SIZE, SPACING, Text, Touchable } from '../../../ui';
+import { openHighlightedAyah } from '../open-reader';
+import { Passage, type PassageWord } from '../typesetting/passage';
+import { useQuranLabels } from '../use-quran-labels';
+
+const FONT_SIZE = 20;
+const CARD_BORDER_WIDTH = 1;
+
+interface AyahResultRowProps {
+  ayahId: AyahId;
+  /** Absent: the ayah was found by its reference. */
+  match?: TextMatch;
+}
+
+function createExcerpt({ ayahId, match }: AyahResultRowProps): { words: PassageWord[]; isPartial: boolean } {
+  const ayahWords = listAyahWords(loadQuranMetadata(), loadQuranText(), ayahId);
+  const matched = match ? getMatchedWords(loadQuranSearchIndex(), match) : { start: 0, end: 0 };
+  const { start, end } = getExcerptRange(ayahWords.length, matched);
+  const words = ayahWords
+    .map((word, index) => ({ ...word, isEmphasized: index >= matched.start && index < matched.end }))
+    .slice(start, end);
+  return { words, isPartial: words.length < ayahWords.length };
+}
+
+export function AyahResultRow({ ayahId, match }: AyahResultRowProps): ReactNode {
+  const { t } = useLingui();
+  const { joinDetails } = useFormatter();
+  const { formatPage, formatReference } = useQuranLabels();
+  const { words, isPartial } = useMemo(() => createExcerpt({ ayahId, match }), [ayahId, match]);
+  const listWidth = Math.min(useSafeAreaFrame().width, SIZE.maxContentWidth);
+  const reference = formatReference(ayahId);
+  const page = formatPage(locateAyah(loadQuranMetadata(), ayahId).pageNumber);
+  return (
+    <Touchable
+      aria-label={joinDetails([reference, words.map(({ text }) => text).join(' ')])}
+      onPress={() => openHighlightedAyah(ayahId)}
+      style={styles.row}
+    >
+      <View style={styles.heading}>
+        <Text variant="label" font="semibold" style={styles.label}>
+          {reference}
+        </Text>
+        <Text variant="caption" color="textSecondary" style={styles.label}>
+          {isPartial ? joinDetails([t`Excerpt`, page]) : page}
+        </Text>
+      </View>
+      <Passage
+        words={words}
+        fontSize={FONT_SIZE}
+        width={listWidth - 2 * (SIZE.screenMargin + CARD_BORDER_WIDTH)}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  label: { flexShrink: 1 },
+});

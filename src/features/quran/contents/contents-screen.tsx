@@ -1,0 +1,41 @@
+import { useLingui } from '@lingui/react/macro';
+import { HashIcon } from 'phosphor-react-native/src/icons/Hash';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+
+import { ContentColumn, IconButton, KeyboardArea, Screen, ScreenHeader, SearchField } from '../../../ui';
+import { openPage } from '../open-reader';
+import { PageNumberSheet } from '../page-number-sheet';
+import { ContentsList } from './contents-list';
+import { SearchResults } from './search-results';
+
+export function ContentsScreen(): ReactNode {
+  const { t } = useLingui();
+  const [query, setQuery] = useState('');
+  const [isPageSheetOpen, setIsPageSheetOpen] = useState(false);
+  const deferredQuery = useDeferredValue(query.trim());
+  return (
+    <Screen>
+      <ScreenHeader title={t`The Holy Quran`}>
+        <IconButton
+          icon={HashIcon}
+          label={t`Go to a page`}
+          onPress={() => setIsPageSheetOpen(true)}
+          testID="go-to-page"
+        />
+      </ScreenHeader>
+      <ContentColumn>
+        <SearchField label={t`Search surahs and ayat`} query={query} onChange={setQuery} />
+      </ContentColumn>
+      <KeyboardArea>
+        {deferredQuery === '' ? <ContentsList /> : <SearchResults query={deferredQuery} />}
+      </KeyboardArea>
+      <PageNumberSheet
+        title={t`Go to a page`}
+        submitLabel={t`Open the page`}
+        isOpen={isPageSheetOpen}
+        onClose={() => setIsPageSheetOpen(false)}
+        onSubmit={openPage}
+      />
+    </Screen>
+  );
+}

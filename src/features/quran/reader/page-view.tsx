@@ -1,0 +1,114 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { PAGE_COUNT } from '../../../domain/quran';
+import { TRANSITION_MS } from '../../../ui';
+import type { AyahSelection } from './ayah-target';
+import { MushafPage } from './mushaf-page';
+
+const ACTIVATION_DISTANCE = 12;
+// Shorter than a long press.
+const MAX_TAP_DURATION_MS = 300;
+// A drag turns the page if, continued at its velocity for this long, it passes the threshold.
+const PROJECTION_SECONDS = 0.2;
+const TURN_THRESHOLD_IN_PAGES = 0.25;
+
+function animateTo(pageNumber: number): number {
+  'worklet';
+  return withTiming(pageNumber, { duration: TRANSITION_MS, easing: Easing.out(Easing.cubic) });
+}
+
+interface PageViewProps extends AyahSelection {
+  pageNumber: number;
+  onTurn: (pageNumber: number) => void;
+  onTap: () => void;
+}
+
+/** Mounts the current page and its neighbors. The next page is on the left in both languages. */
+export function PageView({ pageNumber, onTurn, onTap, ...selection }: PageViewProps): ReactNode {
+  const { width, height: screenHeight } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const height = screenHeight - insets.top - insets.bottom;
+  const previousPage = Math.max(pageNumber - 1, 1);
+  const nextPage = Math.min(pageNumber + 1, PAGE_COUNT);
+  // The page number at the center of the screen. It is fractional during a turn.
+  const position = useSharedValue(pageNumber);
+
+  useLayoutEffect(() => {
+    const isNeighbor = Math.abs(position.get() - pageNumber) <= 1;
+    position.set(isNeighbor ? animateTo(pageNumber) : pageNumber);
+  }, [pageNumber, position]);
+
+  const pan = Gesture.Pan()
+    .withTestId('page-pan')
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onChange(({ translationX }) => {
+      position.set(Math.min(Math.max(pageNumber + translationX / width, previousPage), nextPage));
+    })
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
+      const distance = (translationX + velocityX * PROJECTION_SECONDS) / width;
+      const neighbor = distance > 0 ? nextPage : previousPage;
+      const isTurned =
+        isCompleted && neighbor !== pageNumber && Math.abs(distance) > TURN_THRESHOLD_IN_PAGES;
+      position.set(animateTo(isTurned ? neighbor : pageNumber));
+      if (isTurned) {
+        scheduleOnRN(onTurn, neighbor);
+      }
+    });
+  const tap = Gesture.Tap()
+    .withTestId('page-tap')
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .maxDistance(ACTIVATION_DISTANCE)
+    .onStart(() => scheduleOnRN(onTap));
+
+  return (
+    <GestureDetector gesture={Gesture.Race(pan, tap)}>
+      <View collapsable={false} style={styles.pager}>
+        {[...new Set([previousPage, pageNumber, nextPage])].map((number) => (
+          <PageSlot
+            key={number}
+            pageNumber={number}
+            isCurrent={number === pageNumber}
+            position={position}
+            width={width}
+          >
+            <MushafPage pageNumber={number} width={width} height={height} {...selection} />
+          </PageSlot>
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+interface PageSlotProps {
+  pageNumber: number;
+  isCurrent: boolean;
+  position: SharedValue<number>;
+  width: number;
+  children: ReactNode;
+}
+
+function PageSlot({ pageNumber, isCurrent, position, width, children }: PageSlotProps): ReactNode {
+  const style = useAnimatedStyle(() => ({
+    transform: [{ translateX: (position.get() - pageNumber) * width }],
+  }));
+  return (
+    <Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, style]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flex: 1, overflow: 'hidden' },
+});
