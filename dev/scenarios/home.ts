@@ -25,4 +25,23 @@ export const HOME_SCENARIOS: Scenarios = {
     prayerSettings: { methodId: 'ummAlQura' },
   },
   'home-tabular-hijri': { now: '2078-05-01T10:00:00+03:00' },
+  'home-night-times': { actions: [{ kind: 'scrollTo', testId: 'night-times' }] },
+  'home-ramadan-first-night': { now: '2027-02-07T20:30:10+03:00' },
+  'home-ramadan-day': { now: '2027-02-18T13:42:24+03:00' },
+  'home-ramadan-before-iftar': { now: '2027-02-18T17:20:24+03:00' },
+  'timetable-hijri': { path: '/timetable' },
+  'timetable-gregorian': {
+    path: '/timetable',
+    now: '2026-12-02T10:00:00+03:00',
+    settings: { primaryCalendar: 'gregorian' },
+  },
+  'timetable-high-latitude': {
+    path: '/timetable',
+    now: '2027-06-28T10:00:00+02:00',
+    settings: { location: OSLO, timeFormat: '24h' },
+  },
+  'timetable-month-picker': {
+    path: '/timetable',
+    actions: [{ kind: 'press', testId: 'picker-title' }],
+  },
 };

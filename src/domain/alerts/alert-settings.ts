@@ -42,3 +42,18 @@ export function canMisleadFast(prayer: AlertPrayer, { mode, offsetMinutes }: Pra
     (prayer === 'fajr' && offsetMinutes > 0) || (prayer === 'maghrib' && offsetMinutes < 0);
   return mode !== 'off' && isInsideFast;
 }
+
+export function areAlertSettingsEqual(first: AlertSettings, second: AlertSettings): boolean {
+  return (
+    first.usesAlarmVolume === second.usesAlarmVolume &&
+    ALERT_PRAYERS.every((prayer) => areAlertsEqual(first.prayers[prayer], second.prayers[prayer]))
+  );
+}
+
+function areAlertsEqual(first: PrayerAlert, second: PrayerAlert): boolean {
+  return (
+    first.mode === second.mode &&
+    first.offsetMinutes === second.offsetMinutes &&
+    first.preAlertMinutes === second.preAlertMinutes
+  );
+}

@@ -39,7 +39,7 @@ export function AdhanPlayer({ request }: { request: NotificationRequest }): Reac
       style={[styles.container, { top: insets.top + SPACING.xs }]}
     >
       <ContentColumn>
-        <View role="alert" style={styles.shadow}>
+        <View role="alert" style={styles.shadow} testID="adhan-player">
           <BrandCard style={styles.card}>
             <Icon glyph={MosqueIcon} color="accent" size={ICON_SIZE.large} weight="duotone" />
             <View style={styles.text}>

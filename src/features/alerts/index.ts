@@ -1,4 +1,5 @@
+export { AlertModeButton, openPrayerAlert } from './alert-mode-button';
+export { AlertsRow } from './alerts-row';
+export { AlertsScreen } from './alerts-screen';
+export { DeliveryBanner } from './delivery-banner';
 export { NotificationHost } from './notification-host';
-export function AlertsRow(): null {
-  return null;
-}

@@ -1,12 +1,12 @@
-import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../components';
-import type { PrayerTime } from '../../domain/prayer';
 import { MINUTES_PER_HOUR, MS_PER_SECOND, SECONDS_PER_MINUTE } from '../../domain/time';
-import { getPrayerName, useFormatter } from '../../i18n';
+import { useFormatter } from '../../i18n';
 import { SPACING, Text, TYPE_SCALE } from '../../ui';
+import { useCountdownTarget } from './use-countdown-target';
+import type { HomeState } from './use-home-state';
 
 // Plex's Arabic-Indic digits are proportional, so each character gets a cell of a fixed width.
 const DIGIT_WIDTH_EM = 0.58;
@@ -19,8 +19,8 @@ function padTwoDigits(value: number): string {
 }
 
 /** The only component that renders every second. */
-export function Countdown({ target }: { target: PrayerTime }): ReactNode {
-  const { t } = useLingui();
+export function Countdown({ period, fast }: Pick<HomeState, 'period' | 'fast'>): ReactNode {
+  const target = useCountdownTarget(period.next, fast);
   const { formatDuration } = useFormatter();
   const now = useNow(MS_PER_SECOND);
   const totalSeconds = Math.max(target.instant.getTime() - now.getTime(), 0) / MS_PER_SECOND;
@@ -28,17 +28,16 @@ export function Countdown({ target }: { target: PrayerTime }): ReactNode {
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
 
-  const prayerName = t(getPrayerName(target.name, target.day.date));
   const duration = formatDuration(Math.ceil(totalSeconds / SECONDS_PER_MINUTE));
   return (
     <View
       accessible
       role="timer"
-      aria-label={t`${prayerName} in ${duration}`}
+      aria-label={target.getLabel(duration)}
       style={styles.countdown}
     >
       <Text variant="bodyLarge" font="medium" isCentered>
-        {t({ message: `${prayerName} in`, comment: 'Stands above the countdown’s digits.' })}
+        {target.heading}
       </Text>
       {/* A duration reads left to right in both languages. */}
       <View style={[styles.digits, { direction: 'ltr' }]}>

@@ -16,7 +16,9 @@ import {
   SPACING,
   Text,
   type TextProps,
+  Touchable,
 } from '../../ui';
+import { AlertModeButton, openPrayerAlert } from '../alerts';
 
 const STATUS_STYLES = {
   past: { color: 'textSecondary', font: 'regular' },
@@ -29,9 +31,38 @@ export type PrayerRowStatus = keyof typeof STATUS_STYLES;
 interface PrayerRowProps {
   time: PrayerTime;
   status: PrayerRowStatus;
+  /** Shown beside the name. */
+  note?: string;
 }
 
-export function PrayerRow({ time: { name, instant, day }, status }: PrayerRowProps): ReactNode {
+export function PrayerRow(props: PrayerRowProps): ReactNode {
+  const styles = useStyles();
+  const { name } = props.time;
+  const isNext = props.status === 'next';
+  const rowStyle = [styles.row, isNext && styles.nextRow];
+  if (name === 'sunrise') {
+    return (
+      <View role="listitem" style={[rowStyle, styles.rowWithoutAlert]}>
+        <PrayerSummary {...props} />
+      </View>
+    );
+  }
+  // The row enlarges the button's touch target. A screen reader focuses the summary and the button.
+  return (
+    <Touchable
+      role="listitem"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => openPrayerAlert(name)}
+      style={rowStyle}
+    >
+      <PrayerSummary {...props} />
+      <AlertModeButton prayer={name} color={isNext ? 'primary' : 'textSecondary'} />
+    </Touchable>
+  );
+}
+
+function PrayerSummary({ time: { name, instant, day }, status, note }: PrayerRowProps): ReactNode {
   const { t } = useLingui();
   const { formatTime } = useFormatter();
   const { timeZone } = useSavedLocation();
@@ -43,11 +74,11 @@ export function PrayerRow({ time: { name, instant, day }, status }: PrayerRowPro
   const labelParts = [
     prayerName,
     formatTime(instant, timeZone),
+    note,
     isEstimated && t`estimated`,
     isNext && t`next`,
   ];
   return (
-    <View role="listitem" style={[styles.row, isNext && styles.nextRow]}>
       <View
         accessible
         role="group"
@@ -59,21 +90,28 @@ export function PrayerRow({ time: { name, instant, day }, status }: PrayerRowPro
           color={textStyle.color}
           weight={isNext ? 'fill' : 'regular'}
         />
-        <Text variant="bodyLarge" {...textStyle} style={styles.name}>
+        <Text variant="bodyLarge" {...textStyle}>
           {prayerName}
         </Text>
+        <View style={styles.note}>
+          {note !== undefined && (
+            <Text variant="micro" color={isNext ? 'primary' : 'accent'} numberOfLines={2}>
+              {note}
+            </Text>
+          )}
+        </View>
         {isEstimated && (
           <Icon glyph={ApproximateEqualsIcon} color="accent" size={ICON_SIZE.small} />
         )}
         <ClockTime instant={instant} timeZone={timeZone} variant="bodyLarge" {...textStyle} />
       </View>
-    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control },
   nextRow: { backgroundColor: colors.primaryContainer },
+  rowWithoutAlert: { paddingEnd: SIZE.touchTarget },
   summary: {
     flex: 1,
     minHeight: SIZE.touchTarget,
@@ -82,7 +120,8 @@ const useStyles = createStylesHook((colors) => ({
     alignContent: 'center',
     alignItems: 'center',
     columnGap: SPACING.md,
-    paddingHorizontal: SPACING.md,
+    paddingStart: SPACING.md,
+    paddingEnd: SPACING.xs,
   },
-  name: { flexGrow: 1 },
+  note: { flex: 1, marginHorizontal: -SPACING.xs },
 }));

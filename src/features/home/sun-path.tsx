@@ -20,7 +20,7 @@ const GLOW_RATIO = 2.7;
 // Room above the curve for the glow at noon; it overlaps the countdown's line box.
 const GLOW_MARGIN = 16;
 
-export function SunPath({ now, period }: Omit<HomeState, 'today'>): ReactNode {
+export function SunPath({ now, period }: Pick<HomeState, 'now' | 'period'>): ReactNode {
   const { width } = useSafeAreaFrame();
   const { colors, direction } = useTheme();
   const daylightId = useId();

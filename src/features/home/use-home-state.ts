@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useNow } from '../../components';
-import { findPrayerPeriod, type PrayerPeriod } from '../../domain/prayer';
+import { findPrayerPeriod, findRamadanFast, type PrayerPeriod, type RamadanFast } from '../../domain/prayer';
 import { getLocalDate, type IsoDate } from '../../domain/time';
 import { useSavedLocation, useSetting } from '../../storage';
 
@@ -11,18 +11,21 @@ export interface HomeState {
   /** In the saved location's zone. */
   today: IsoDate;
   period: PrayerPeriod;
+  /** Null outside Ramadan. */
+  fast: RamadanFast | null;
 }
 
 export function useHomeState(): HomeState {
   const now = useNow();
   const location = useSavedLocation();
   const settings = useSetting('prayer');
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    const period = findPrayerPeriod(now, location, settings);
+    return {
       now,
       today: getLocalDate(now, location.timeZone),
-      period: findPrayerPeriod(now, location, settings),
-    }),
-    [now, location, settings],
-  );
+      period,
+      fast: findRamadanFast(now, period, location, settings),
+    };
+  }, [now, location, settings]);
 }

@@ -1,3 +1,3 @@
-export function TimetableTile(): null {
-  return null;
-}
+export { TimetableLink } from './timetable-link';
+export { TimetableScreen } from './timetable-screen';
+export { TimetableTile } from './timetable-tile';

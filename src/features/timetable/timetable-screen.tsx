@@ -1,0 +1,62 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CalendarSwitch, MonthPicker, PickerHeader, useToday } from '../../components';
+import { addMonths, listMonthDates } from '../../domain/calendar';
+import { useFormatter } from '../../i18n';
+import { useSavedLocation, useSetting } from '../../storage';
+import { ContentColumn, Screen, ScreenHeader, Sheet, SPACING } from '../../ui';
+import { ExportTimetableButton } from '../backup';
+import { MonthTable } from './month-table';
+
+export function TimetableScreen(): ReactNode {
+  const { t } = useLingui();
+  const { formatMonth } = useFormatter();
+  const { hijriAdjustmentDays } = useSetting('prayer');
+  const today = useToday(useSavedLocation().timeZone);
+  const [calendar, setCalendar] = useState(useSetting('primaryCalendar'));
+  const [dateInMonth, setDateInMonth] = useState(today);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const dates = useMemo(
+    () => listMonthDates(dateInMonth, calendar, hijriAdjustmentDays),
+    [dateInMonth, calendar, hijriAdjustmentDays],
+  );
+
+  function stepMonth(monthCount: number): void {
+    setDateInMonth(addMonths(dateInMonth, monthCount, calendar, hijriAdjustmentDays));
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t`Monthly timetable`}>
+        <ExportTimetableButton dates={dates} />
+      </ScreenHeader>
+      <ContentColumn style={styles.controls}>
+        <CalendarSwitch calendar={calendar} onChange={setCalendar} />
+        <PickerHeader
+          title={formatMonth(dateInMonth, calendar)}
+          previousLabel={t`Previous month`}
+          nextLabel={t`Next month`}
+          onStep={stepMonth}
+          onPressTitle={() => setIsPickerOpen(true)}
+        />
+      </ContentColumn>
+      <MonthTable dates={dates} calendar={calendar} today={today} onSwipe={stepMonth} />
+      <Sheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} title={t`Choose a month`}>
+        <MonthPicker
+          date={dateInMonth}
+          calendar={calendar}
+          onSelect={(date) => {
+            setDateInMonth(date);
+            setIsPickerOpen(false);
+          }}
+        />
+      </Sheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.xs, paddingBottom: SPACING.xs },
+});
