@@ -1,6 +1,6 @@
 import { createRange } from '../math';
 import { calculatePrayerDay, type PrayerLocation, type PrayerSettings } from '../prayer';
-import { addDays, getLocalDate, type IsoDate, MS_PER_DAY } from '../time';
+import { addDays, convertToEpochDay, convertToInstant, getLocalDate, type IsoDate, MS_PER_DAY } from '../time';
 import type { AlertSettings } from './alert-settings';
 import type { NotificationContent } from './notification-request';
 import { listPrayerNotifications, type PrayerNotification } from './prayer-notifications';
@@ -9,7 +9,7 @@ import { planRenewalNotice, type RenewalNotice } from './renewal-notice';
 // iOS keeps at most 64 pending requests. Android throws above 500 alarms.
 export const NOTIFICATION_CAPACITY = { ios: 64, android: 400 };
 
-export const HORIZON_DAYS = 60;
+const HORIZON_DAYS = 60;
 const PRIORITY_DAYS = 7;
 // From yesterday, whose Isha can be after midnight, to a whole day beyond the horizon.
 const CALCULATED_DAY_COUNT = HORIZON_DAYS + 4;
@@ -48,6 +48,12 @@ export interface NotificationPlan {
   lastCompleteDate: IsoDate | null;
 }
 
+/** Returns the end of the last day that is planned. */
+export function getHorizon(now: Date, timeZone: string): Date {
+  const today = convertToEpochDay(getLocalDate(now, timeZone));
+  return convertToInstant(today + HORIZON_DAYS + 1, 0, timeZone);
+}
+
 function compareInstants(first: PlannedNotification, second: PlannedNotification): number {
   return first.instant.getTime() - second.instant.getTime();
 }
@@ -77,7 +83,7 @@ function findNextReminders(candidates: Candidate[]): Set<Candidate> {
 }
 
 /** Orders `candidates` by priority. Beyond the horizon, only an event's next reminder remains. */
-function rankCandidates(candidates: Candidate[], now: Date): Candidate[] {
+function rankCandidates(candidates: Candidate[], now: Date, horizon: Date): Candidate[] {
   const nextReminders = findNextReminders(candidates);
 
   function getPriority(candidate: Candidate): (typeof PRIORITIES)[number] | null {
@@ -85,7 +91,7 @@ function rankCandidates(candidates: Candidate[], now: Date): Candidate[] {
     if (daysAhead <= PRIORITY_DAYS || nextReminders.has(candidate)) {
       return candidate.kind;
     }
-    return daysAhead <= HORIZON_DAYS ? 'later' : null;
+    return candidate.instant.getTime() <= horizon.getTime() ? 'later' : null;
   }
 
   return PRIORITIES.flatMap((priority) =>
@@ -97,7 +103,8 @@ function rankCandidates(candidates: Candidate[], now: Date): Candidate[] {
 export function planNotifications(input: PlanInput): NotificationPlan {
   const { now, location, capacity } = input;
   const candidates = listCandidates(input);
-  const selected = new Set(rankCandidates(candidates, now).slice(0, capacity - 1));
+  const horizon = getHorizon(now, location.timeZone);
+  const selected = new Set(rankCandidates(candidates, now, horizon).slice(0, capacity - 1));
   const omitted = candidates.filter((candidate) => !selected.has(candidate));
 
   const notice = omitted[0] && planRenewalNotice(omitted[0].instant, now, location.timeZone);

@@ -205,3 +205,11 @@ it('starts with a saved manual location without loading the city list', async ()
 
   expect(loadCityTable).not.toHaveBeenCalled();
 });
+
+it('gives the middle and the last third of the coming night', async () => {
+  await renderApp();
+
+  expect(screen.getByTestId('night-times')).toHaveTextContent(
+    'Middle of the night11:23 PMLast third of the night1:22 AM',
+  );
+});

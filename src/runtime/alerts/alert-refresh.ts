@@ -1,4 +1,4 @@
-import { type DeliveryStatus, findDeliveryProblem } from '../../domain/alerts';
+import { type DeliveryStatus, findDeliveryProblem, getHorizon } from '../../domain/alerts';
 import { MS_PER_DAY } from '../../domain/time';
 import { getChannelNames } from '../../i18n/alerts/channel-names';
 import { type Refresher, serializeTask } from '../refresher';
@@ -32,7 +32,8 @@ async function refreshNotifications(
   }
 
   const now = clock.getNow();
-  const reminders = collectReminders(reminderSources, scheduledRequests, now, logger);
+  const horizon = getHorizon(now, location.timeZone);
+  const reminders = collectReminders(reminderSources, scheduledRequests, { now, horizon }, logger);
   const { requests, lastCompleteDate } = planRequests(context, location, reminders, now);
   const errors = await reconcileRequests(notifications, {
     plannedRequests: requests,

@@ -1,16 +1,16 @@
-import {
-  HORIZON_DAYS,
-  type NotificationRequest,
-  type ReminderNotification,
-} from '../../domain/alerts';
-import { MS_PER_DAY } from '../../domain/time';
+import type { NotificationRequest, ReminderNotification } from '../../domain/alerts';
 import type { Logger } from '../../services';
 import type { Reminder, ReminderSource } from '../reminder-source';
 
+interface PlanInterval {
+  now: Date;
+  horizon: Date;
+}
+
 /** A source that throws counts as unreadable, so that it cannot stop the prayer alerts. */
-function readSource(source: ReminderSource, now: Date, logger: Logger): Reminder[] | null {
+function readSource(source: ReminderSource, { now, horizon }: PlanInterval, logger: Logger): Reminder[] | null {
   try {
-    return source.listReminders(now, new Date(now.getTime() + HORIZON_DAYS * MS_PER_DAY));
+    return source.listReminders(now, horizon);
   } catch (error) {
     logger.logError('Listing the reminders failed', error);
     return null;
@@ -33,13 +33,13 @@ function recoverReminders(scheduledRequests: NotificationRequest[], idPrefix: st
 export function collectReminders(
   sources: ReminderSource[],
   scheduledRequests: NotificationRequest[],
-  now: Date,
+  interval: PlanInterval,
   logger: Logger,
 ): ReminderNotification[] {
   return sources.flatMap((source, sourceIndex) => {
     const idPrefix = `reminder:${sourceIndex}:`;
     const reminders =
-      readSource(source, now, logger) ?? recoverReminders(scheduledRequests, idPrefix);
+      readSource(source, interval, logger) ?? recoverReminders(scheduledRequests, idPrefix);
     return reminders.map((reminder) => ({
       ...reminder,
       kind: 'reminder',

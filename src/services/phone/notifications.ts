@@ -26,7 +26,8 @@ function isGranted({ status }: Notifications.NotificationPermissionsStatus): boo
 async function getAccess(): Promise<NotificationAccess> {
   const response = await Notifications.getPermissionsAsync();
   if (!isGranted(response)) {
-    return { permission: response.canAskAgain ? 'requestable' : 'blocked', mutedChannels: [] };
+    const canPrompt = response.canAskAgain && !response.granted;
+    return { permission: canPrompt ? 'requestable' : 'blocked', mutedChannels: [] };
   }
   if (IS_ANDROID) {
     return { permission: 'granted', mutedChannels: await listMutedAndroidChannels() };
