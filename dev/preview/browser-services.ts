@@ -1,5 +1,6 @@
 import type { PositionResult } from '../../src/services';
 import { FakeServices } from '../stand-ins';
+import { connectBrowserAudio } from './browser-audio';
 import { connectBrowserBilling } from './browser-billing';
 import { connectBrowserDatabase } from './browser-database';
 import { connectBrowserFeed } from './browser-feed';
@@ -40,5 +41,6 @@ export function createBrowserServices(): FakeServices {
   connectBrowserPhotoLibrary(services);
   connectBrowserFeed(services);
   connectBrowserBilling(services);
+  connectBrowserAudio(services);
   return services;
 }

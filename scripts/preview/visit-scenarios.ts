@@ -7,6 +7,9 @@ import { getLaunchOptions } from '../chromium';
 import { startPreviewServer } from '../preview-server';
 import { listScenarioNames, openScenario, waitUntilSettled } from './scenario-page';
 
+/** `variantName` is `SCENARIO.LANGUAGE.THEME`. */
+type ScenarioVisitor = (page: Page, variantName: string) => Promise<unknown>;
+
 const PAGE_TIMEOUT_MS = 240_000;
 
 const { values: options, positionals: nameFilters } = parseArgs({
@@ -21,48 +24,66 @@ const { values: options, positionals: nameFilters } = parseArgs({
   },
 });
 
-async function captureScenario(page: Page, name: string, language: Language): Promise<void> {
+export const OUTPUT_DIRECTORY = options.output;
+
+export function reportFailure(message: string): void {
+  console.error(message);
+  process.exitCode = 1;
+}
+
+async function visitThemes(
+  page: Page,
+  name: string,
+  language: Language,
+  visitor: ScenarioVisitor,
+): Promise<void> {
   const fontScale = options['font-scale'];
   await page.emulateMedia({ colorScheme: 'light' });
   await openScenario(page, name, { language, ...(fontScale && { fontScale }) });
-  await page.screenshot({ path: `${options.output}/${name}.${language}.light.png` });
+  await visitor(page, `${name}.${language}.light`);
   await page.emulateMedia({ colorScheme: 'dark' });
   await waitUntilSettled(page);
-  await page.screenshot({ path: `${options.output}/${name}.${language}.dark.png` });
+  await visitor(page, `${name}.${language}.dark`);
 }
 
-async function captureLanguage(baseURL: string, language: Language): Promise<void> {
+async function visitLanguage(
+  baseURL: string,
+  language: Language,
+  visitor: ScenarioVisitor,
+): Promise<void> {
   const [width = 0, height = 0] = options.size.split('x').map(Number);
   const browser = await chromium.launch(getLaunchOptions());
   try {
-    const page = await browser.newPage({
-      baseURL,
-      viewport: { width, height },
-      deviceScaleFactor: Number(options['pixel-ratio']),
-    });
+    const page = await (
+      await browser.newContext({
+        baseURL,
+        viewport: { width, height },
+        deviceScaleFactor: Number(options['pixel-ratio']),
+      })
+    ).newPage();
     page.setDefaultNavigationTimeout(PAGE_TIMEOUT_MS);
-    page.on('pageerror', (error) => console.error(`${page.url()}: ${error.message}`));
+    page.on('pageerror', (error) => reportFailure(`${page.url()}: ${error.message}`));
     const names = (await listScenarioNames(page)).filter(
       (name) => nameFilters.length === 0 || nameFilters.some((filter) => name.includes(filter)),
     );
     for (const name of names) {
-      await captureScenario(page, name, language);
+      await visitThemes(page, name, language, visitor).catch((error: unknown) =>
+        reportFailure(`${name}.${language}: ${String(error)}`),
+      );
     }
-    console.log(`Captured ${names.length} scenarios in "${language}" to ${options.output}`);
+    console.log(`Visited ${names.length} scenarios in "${language}"`);
   } finally {
     await browser.close();
   }
 }
 
-async function captureScreenshots(): Promise<void> {
+/** Opens each scenario that the command line selects, in both languages and both themes. */
+export async function visitScenarios(visitor: ScenarioVisitor): Promise<void> {
   const server = options.url === undefined ? await startPreviewServer() : null;
+  const url = server?.url ?? options.url ?? '';
   try {
-    await Promise.all(
-      LANGUAGES.map((language) => captureLanguage(server?.url ?? options.url ?? '', language)),
-    );
+    await Promise.all(LANGUAGES.map((language) => visitLanguage(url, language, visitor)));
   } finally {
     await server?.close();
   }
 }
-
-void captureScreenshots();
