@@ -54,3 +54,35 @@ export const SHORT_WEEKDAY_NAMES: MessageDescriptor[] = [
   msg`Fri`,
   msg`Sat`,
 ];
+
+/** For the cell of a month's first day, which fits about six letters. */
+export const SHORT_MONTH_NAMES: Record<CalendarSystem, MessageDescriptor[]> = {
+  hijri: [
+    msg`Muh`,
+    msg`Saf`,
+    msg`Rab I`,
+    msg`Rab II`,
+    msg`Jum I`,
+    msg`Jum II`,
+    msg`Raj`,
+    msg`Sha’b`,
+    msg`Ram`,
+    msg`Shaw`,
+    msg`Qi’dah`,
+    msg`Hijjah`,
+  ],
+  gregorian: [
+    msg`Jan`,
+    msg`Feb`,
+    msg`Mar`,
+    msg`Apr`,
+    msg`May`,
+    msg`Jun`,
+    msg`Jul`,
+    msg`Aug`,
+    msg`Sep`,
+    msg`Oct`,
+    msg`Nov`,
+    msg`Dec`,
+  ],
+};

@@ -4,7 +4,12 @@ import { msg } from '@lingui/core/macro';
 import { type CalendarSystem, getDateFields } from '../domain/calendar';
 import { getElement } from '../domain/math';
 import { countDaysBetween, getWeekday, type IsoDate, type Weekday } from '../domain/time';
-import { MONTH_NAMES, SHORT_WEEKDAY_NAMES, WEEKDAY_NAMES } from './calendar-names';
+import {
+  MONTH_NAMES,
+  SHORT_MONTH_NAMES,
+  SHORT_WEEKDAY_NAMES,
+  WEEKDAY_NAMES,
+} from './calendar-names';
 import type { NumberFormatter } from './number-formatter';
 
 /** The day and month are always included. */
@@ -15,6 +20,7 @@ interface DateOptions {
 
 export interface DateFormatter {
   getMonthName: (month: number, calendar: CalendarSystem) => string;
+  getShortMonthName: (month: number, calendar: CalendarSystem) => string;
   getWeekdayName: (weekday: Weekday) => string;
   getShortWeekdayName: (weekday: Weekday) => string;
   /** Returns "Sha’ban 1448" for any date of that month. */
@@ -91,6 +97,8 @@ export function createDateFormatter(
   return {
     formatDateRange,
     formatMonth,
+    getShortMonthName: (month, calendar) =>
+      i18n.t(getElement(SHORT_MONTH_NAMES[calendar], month - 1)),
     getShortWeekdayName: (weekday) => i18n.t(getElement(SHORT_WEEKDAY_NAMES, weekday)),
     getMonthName,
     getWeekdayName,

@@ -35,10 +35,14 @@ export const DayCell = memo(function DayCell({
   onSelect,
 }: DayCellProps): ReactNode {
   const { t } = useLingui();
-  const { formatDate, formatNumber } = useFormatter();
+  const { formatDate, formatNumber, getShortMonthName } = useFormatter();
   const styles = useStyles();
   const otherCalendar = getOtherCalendar(calendar);
-  const otherDay = getDateFields(date, otherCalendar, hijriAdjustmentDays).day;
+  const { month: otherMonth, day: otherDay } = getDateFields(
+    date,
+    otherCalendar,
+    hijriAdjustmentDays,
+  );
   const labelParts = [
     formatDate(date, calendar, { includesWeekday: true }),
     formatDate(date, otherCalendar),
@@ -72,9 +76,10 @@ export const DayCell = memo(function DayCell({
         font={otherDay === 1 ? 'semibold' : 'regular'}
         color={isSelected ? 'onPrimary' : 'textSecondary'}
         isCentered
+        numberOfLines={1}
         style={styles.otherDay}
       >
-        {formatNumber(otherDay)}
+        {otherDay === 1 ? getShortMonthName(otherMonth, otherCalendar) : formatNumber(otherDay)}
       </Text>
       <View style={styles.dots}>
         {hasOccasion && (

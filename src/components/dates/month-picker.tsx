@@ -81,6 +81,6 @@ export function MonthPicker({ date, calendar, onSelect }: MonthPickerProps): Rea
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  option: { flexGrow: 1, minWidth: '48%' },
+  options: { flexDirection: 'row', flexWrap: 'wrap' },
+  option: { flexGrow: 1, minWidth: '50%', paddingHorizontal: SPACING.xs },
 });

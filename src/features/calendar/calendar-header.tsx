@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   month: { flex: 1, paddingStart: SPACING.xs },
   // The same height for both title sizes, so that the grid stays in place.
-  titleRow: { minHeight: 45, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titleRow: { minHeight: 45, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { flexShrink: 1 },
 });

@@ -4,10 +4,15 @@ import { StyleSheet } from 'react-native';
 import { MonthGrid } from '../../components';
 import { addMonths, getMonthBounds } from '../../domain/calendar';
 import { findEventDates } from '../../domain/events';
-import { listOccasions } from '../../domain/occasions';
+import { listOccasions, type Occasion } from '../../domain/occasions';
 import { type IsoDate, listDates } from '../../domain/time';
 import { useExpansionContext, useOrganizer, useSetting } from '../../storage';
 import { Card, SPACING, SwipeArea } from '../../ui';
+
+/** Marking all of Ramadan would color a whole month and hide its last ten nights. */
+function listMarkedDates({ key, firstDate, lastDate }: Occasion): IsoDate[] {
+  return key === 'ramadan' ? [firstDate] : listDates(firstDate, lastDate);
+}
 
 function useMarkedDates(
   firstDate: IsoDate,
@@ -19,9 +24,7 @@ function useMarkedDates(
     const occasions = listOccasions(firstDate, lastDate, context.hijriAdjustmentDays);
     const taskDates = tasks.flatMap(({ dueDate, isDone }) => (isDone ? [] : (dueDate ?? [])));
     return {
-      occasionDates: new Set(
-        occasions.flatMap((occasion) => listDates(occasion.firstDate, occasion.lastDate)),
-      ),
+      occasionDates: new Set(occasions.flatMap(listMarkedDates)),
       entryDates: new Set([...findEventDates(events, firstDate, lastDate, context), ...taskDates]),
     };
   }, [context, events, firstDate, lastDate, tasks]);

@@ -72,7 +72,7 @@ function DatesAndExplanation({
       <Text variant="caption" font="medium">
         {joinDetails([
           formatDateRange(firstDate, lastDate, calendar),
-          formatDateRange(firstDate, lastDate, getOtherCalendar(calendar), { includesYear: true }),
+          formatDateRange(firstDate, lastDate, getOtherCalendar(calendar)),
         ])}
       </Text>
       <Text variant="caption" color="textSecondary">
