@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Circle, Defs, G, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { HILLS_PATH, MOSQUE_PATH, MOSQUE_WINDOWS_PATH } from '../../src/components';
 import { createRange } from '../../src/domain/math';
@@ -19,6 +19,11 @@ const ARCADE_PATH = createRange(36)
 
 const FROND_PATH = 'M0 0Q34 -30 82 6Q40 -12 0 0Z';
 const FROND_ANGLES = [-72, -46, -20, 6, 34];
+
+/** Returns the full-width band between the horizon and `y`. */
+function createBandPath(y: number): string {
+  return `M${-EXTENT} 0H${EXTENT}V${y}H${-EXTENT}Z`;
+}
 
 function Palm({ transform }: { transform: string }): ReactNode {
   const fronds = FROND_ANGLES.map((angle) => (
@@ -42,7 +47,10 @@ function Palm({ transform }: { transform: string }): ReactNode {
 export function CameraScene(): ReactNode {
   const size = 2 * EXTENT;
   return (
-    <BackdropSvg viewBox={`${-EXTENT} ${-EXTENT} ${size} ${size}`} preserveAspectRatio="xMidYMid slice">
+    <BackdropSvg
+      viewBox={`${-EXTENT} ${-EXTENT} ${size} ${size}`}
+      preserveAspectRatio="xMidYMid slice"
+    >
       <Defs>
         <LinearGradient id="scene-sky" x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0} stopColor="#2F6BA8" />
@@ -59,15 +67,15 @@ export function CameraScene(): ReactNode {
           <Stop offset={1} stopColor="#FFE2A8" stopOpacity={0} />
         </RadialGradient>
       </Defs>
-      <Rect x={-EXTENT} y={-EXTENT} width={size} height={EXTENT} fill="url(#scene-sky)" />
+      <Path d={createBandPath(-EXTENT)} fill="url(#scene-sky)" />
       <Circle cx={120} cy={-110} r={170} fill="url(#scene-sun)" />
       <Path d={HILLS_PATH} fill="#B9A5A2" opacity={0.7} />
       <G transform="translate(-112 0) scale(0.56)">
         <Path d={MOSQUE_PATH} fill="#96807C" />
         <Path d={MOSQUE_WINDOWS_PATH} fill="#74605F" />
       </G>
-      <Rect x={-EXTENT} y={0} width={size} height={EXTENT} fill="url(#scene-ground)" />
-      <Rect x={-EXTENT} y={0} width={size} height={26} fill="#C8A57E" />
+      <Path d={createBandPath(EXTENT)} fill="url(#scene-ground)" />
+      <Path d={createBandPath(26)} fill="#C8A57E" />
       <Path d={ARCADE_PATH} fill="#8A6A4E" />
       <Path d={PAVING_PATH} stroke="#5E4630" strokeOpacity={0.22} />
       <Palm transform="translate(-182 70) scale(1.15)" />

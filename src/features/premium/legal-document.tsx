@@ -12,7 +12,13 @@ import {
   Text,
 } from '../../ui';
 
-export function LegalDocument({ title, children }: { title: string; children: ReactNode }): ReactNode {
+export function LegalDocument({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={title} />

@@ -27,7 +27,9 @@ export function OfferPanel(): ReactNode {
       {state.status === 'loaded' && <PlanForm offerings={state.offerings} checkout={checkout} />}
       <PaywallFooter>
         <FooterLink
-          label={checkout.activeOperation === 'restore' ? t`Restoring purchases…` : t`Restore purchases`}
+          label={
+            checkout.activeOperation === 'restore' ? t`Restoring purchases…` : t`Restore purchases`
+          }
           isDisabled={checkout.activeOperation !== null}
           onPress={() => void checkout.restorePurchases()}
           testID="restore"
@@ -37,7 +39,13 @@ export function OfferPanel(): ReactNode {
   );
 }
 
-function PlanForm({ offerings, checkout }: { offerings: Offering[]; checkout: Checkout }): ReactNode {
+function PlanForm({
+  offerings,
+  checkout,
+}: {
+  offerings: Offering[];
+  checkout: Checkout;
+}): ReactNode {
   const { t } = useLingui();
   const [selectedId, setSelectedId] = useState<ProductId>('premium_yearly');
   const selectedOffering =

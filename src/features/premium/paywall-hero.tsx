@@ -48,7 +48,13 @@ export function PaywallHero(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: 0, paddingTop: SPACING.xxl, paddingBottom: SPACING.xxl },
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 0,
+    paddingTop: SPACING.xxl,
+    paddingBottom: SPACING.xxl,
+  },
   closeButton: { position: 'absolute', top: SPACING.sm, start: SIZE.screenMargin },
   emblem: { alignSelf: 'center', marginBottom: SPACING.xs },
 });

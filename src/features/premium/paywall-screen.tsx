@@ -18,9 +18,9 @@ const PANELS = {
   active: ActivePanel,
 };
 
-/** Returns to the previous screen once premium becomes active. */
 export function PaywallScreen(): ReactNode {
-  return <Paywall onActivated={closeScreen} />;
+  useCloseOnActivation();
+  return <Paywall />;
 }
 
 /** Shows the Paywall in place of `children` until premium is active. */
@@ -28,15 +28,15 @@ export function PremiumOnly({ children }: { children: ReactNode }): ReactNode {
   return useIsPremium() ? children : <Paywall />;
 }
 
-function Paywall({ onActivated }: { onActivated?: () => void }): ReactNode {
-  const Panel = PANELS[usePremiumStatus()];
-  useActivationEffect(onActivated);
+function Paywall(): ReactNode {
+  const status = usePremiumStatus();
+  const Panel = PANELS[status];
   return (
     <HeroScreen
       backdrop={<PaywallBackdrop />}
       overscrollColor={BRAND_COLORS.green}
       hero={<PaywallHero />}
-      flexiblePart="content"
+      flexiblePart={status === 'free' ? 'content' : 'hero'}
     >
       <Panel />
     </HeroScreen>
@@ -44,7 +44,7 @@ function Paywall({ onActivated }: { onActivated?: () => void }): ReactNode {
 }
 
 /** Watches the store, not the purchase call, so that an approval or a reconnection also counts. */
-function useActivationEffect(onActivated?: () => void): void {
+function useCloseOnActivation(): void {
   const { t } = useLingui();
   const { clock } = useServices();
   const { entitlement } = useStores();
@@ -57,10 +57,10 @@ function useActivationEffect(onActivated?: () => void): void {
           const now = clock.getNow();
           if (entitlement.isPremium(now) && getPremiumStatus(previousCache, now) !== 'active') {
             showToast({ icon: SealCheckIcon, tone: 'primary', message });
-            onActivated?.();
+            closeScreen();
           }
         }),
-      [clock, entitlement, message, onActivated, showToast],
+      [clock, entitlement, message, showToast],
     ),
   );
 }

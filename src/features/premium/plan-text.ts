@@ -14,7 +14,7 @@ export const PLAN_NAMES: Record<ProductId, MessageDescriptor> = {
   premium_lifetime: msg({ message: 'Lifetime', context: 'plan' }),
 };
 
-const STORE_NAMES = { ios: 'App Store', android: 'Google Play' };
+const STORE_NAMES = { ios: 'App\u00A0Store', android: 'Google\u00A0Play' };
 
 /** The name is a trademark, and is the same in both languages. */
 export function useStoreName(): string {

@@ -1,0 +1,1 @@
+export { ArQiblaScreen as default } from '../../features/ar-qibla';

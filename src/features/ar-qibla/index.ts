@@ -1,0 +1,1 @@
+export { ArQiblaScreen } from './ar-qibla-screen';
