@@ -35,13 +35,18 @@ async function decodeTransaction(
 ): Promise<[JWSTransactionDecodedPayload, StoreEnvironment]> {
   for (const environment of environments) {
     try {
-      return [await environment.verifier.verifyAndDecodeTransaction(signedTransaction), environment];
+      return [
+        await environment.verifier.verifyAndDecodeTransaction(signedTransaction),
+        environment,
+      ];
     } catch (error) {
       if (!(error instanceof VerificationException)) {
         throw error;
       }
       if (error.status !== VerificationStatus.INVALID_ENVIRONMENT) {
-        throw new InvalidReceiptError(`purchaseToken failed with ${VerificationStatus[error.status]}`);
+        throw new InvalidReceiptError(
+          `purchaseToken failed with ${VerificationStatus[error.status]}`,
+        );
       }
     }
   }

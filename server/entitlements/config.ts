@@ -14,23 +14,18 @@ const DEFAULT_APPLICATION_ID = 'app.islamicprayercalendar';
 const STORE_TIMEOUT_MS = 10_000;
 const ANDROID_PUBLISHER_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 
-/** Accepts a path and outputs its parsed content. The message never quotes the content. */
-function createFileSchema<Content>(
-  description: string,
-  parseContent: (content: Buffer) => Content,
-): v.GenericSchema<string, Content> {
-  return v.pipe(
-    v.string(),
-    v.rawTransform(({ dataset: { value: path }, addIssue, NEVER }) => {
-      try {
-        return parseContent(readFileSync(path));
-      } catch (error) {
-        const reason = v.is(v.object({ code: v.string() }), error) ? error.code : 'invalid content';
-        addIssue({ message: `must be the path of ${description}, received "${path}" (${reason})` });
-        return NEVER;
-      }
-    }),
-  );
+/** The error names `variableName` and never quotes the file's content. */
+function readCredentialFile<Credential>(
+  variableName: string,
+  filePath: string,
+  parseContent: (content: Buffer) => Credential,
+): Credential {
+  try {
+    return parseContent(readFileSync(filePath));
+  } catch (error) {
+    const reason = v.is(v.object({ code: v.string() }), error) ? error.code : 'invalid content';
+    throw new Error(`${variableName}: cannot load "${filePath}" (${reason})`);
+  }
 }
 
 function parsePrivateKey(pem: Buffer | string): string {
@@ -61,31 +56,32 @@ const appStoreSchema = v.object(
     ),
     APPLE_ISSUER_ID: identifierSchema,
     APPLE_KEY_ID: identifierSchema,
-    APPLE_PRIVATE_KEY_FILE: createFileSchema('a private key in PEM', parsePrivateKey),
-    APPLE_ROOT_CERTIFICATE_FILE: createFileSchema(
-      'an X.509 certificate',
-      (content) => new X509Certificate(content).raw,
-    ),
+    APPLE_PRIVATE_KEY_FILE: v.string(),
+    APPLE_ROOT_CERTIFICATE_FILE: v.string(),
   },
   'must be set if another APPLE_ variable is',
 );
-
-const googlePlaySchema = v.object({
-  GOOGLE_SERVICE_ACCOUNT_FILE: v.optional(
-    createFileSchema('a service account key in JSON', parseServiceAccount),
-  ),
-});
 
 function parseAppStoreOptions(environment: Environment, bundleId: string): AppStoreOptions | null {
   if (Object.keys(appStoreSchema.entries).every((name) => environment[name] === undefined)) {
     return null;
   }
   const variables = parseEnvironment(appStoreSchema, environment);
-  const { APPLE_PRIVATE_KEY_FILE: key, APPLE_KEY_ID: keyId, APPLE_ISSUER_ID: issuerId } = variables;
+  const { APPLE_KEY_ID: keyId, APPLE_ISSUER_ID: issuerId } = variables;
+  const key = readCredentialFile(
+    'APPLE_PRIVATE_KEY_FILE',
+    variables.APPLE_PRIVATE_KEY_FILE,
+    parsePrivateKey,
+  );
+  const rootCertificate = readCredentialFile(
+    'APPLE_ROOT_CERTIFICATE_FILE',
+    variables.APPLE_ROOT_CERTIFICATE_FILE,
+    (content) => new X509Certificate(content).raw,
+  );
   return {
     bundleId,
     appAppleId: variables.APPLE_APP_ID,
-    rootCertificates: [variables.APPLE_ROOT_CERTIFICATE_FILE],
+    rootCertificates: [rootCertificate],
     createApiClient: (storeEnvironment) =>
       new AppStoreServerAPIClient(key, keyId, issuerId, bundleId, storeEnvironment),
   };
@@ -95,10 +91,11 @@ function parseGooglePlayOptions(
   environment: Environment,
   packageName: string,
 ): GooglePlayOptions | null {
-  const account = parseEnvironment(googlePlaySchema, environment).GOOGLE_SERVICE_ACCOUNT_FILE;
-  if (account === undefined) {
+  const filePath = environment.GOOGLE_SERVICE_ACCOUNT_FILE;
+  if (filePath === undefined) {
     return null;
   }
+  const account = readCredentialFile('GOOGLE_SERVICE_ACCOUNT_FILE', filePath, parseServiceAccount);
   const apiClient = androidpublisher({
     version: 'v3',
     auth: new auth.JWT({ ...account, scopes: ANDROID_PUBLISHER_SCOPE }),

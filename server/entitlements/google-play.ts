@@ -26,7 +26,9 @@ const invalidTokenErrorSchema = v.object({
     data: v.object({
       error: v.object({
         // This reason is a fault of the server's configuration, not of the token.
-        errors: v.array(v.object({ reason: v.pipe(v.string(), v.notValue('applicationNotFound')) })),
+        errors: v.array(
+          v.object({ reason: v.pipe(v.string(), v.notValue('applicationNotFound')) }),
+        ),
       }),
     }),
   }),

@@ -33,13 +33,16 @@ it.each([
   ['pending', 'pending'],
   ['unavailable', 'active'],
   ['unverified', 'active'],
-])('maps a check of %s on the day after a verification to the status %s', (status, expectedStatus) => {
-  const now = new Date('2027-01-11T12:00:00Z');
+])(
+  'maps a check of %s on the day after a verification to the status %s',
+  (status, expectedStatus) => {
+    const now = new Date('2027-01-11T12:00:00Z');
 
-  const cache = applyEntitlementCheck(buildVerifiedCache(), { status }, now);
+    const cache = applyEntitlementCheck(buildVerifiedCache(), { status }, now);
 
-  expect(getPremiumStatus(cache, now)).toBe(expectedStatus);
-});
+    expect(getPremiumStatus(cache, now)).toBe(expectedStatus);
+  },
+);
 
 it.each([
   ['active', 'exactly 7 days after', '2027-01-17T12:00:00.000Z'],

@@ -17,7 +17,9 @@ function applyDigitSet(number: string, hasFraction: boolean, digitSet: DigitSet)
   }
   // A period between Arabic-Indic digits reads as a zero.
   const groupedNumber = number.replace(/\D/g, '٬');
-  return convertToArabicDigits(hasFraction ? groupedNumber.replace(/٬(?=\d+$)/, '٫') : groupedNumber);
+  return convertToArabicDigits(
+    hasFraction ? groupedNumber.replace(/٬(?=\d+$)/, '٫') : groupedNumber,
+  );
 }
 
 /**

@@ -1,3 +1,3 @@
 export * from './entitlement-cache';
-export * from './offerings';
 export * from './format-price';
+export * from './offerings';

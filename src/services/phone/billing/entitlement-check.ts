@@ -14,10 +14,9 @@ export interface CheckDependencies extends BillingOptions {
   logger: Logger;
 }
 
-interface CheckResult {
-  check: EntitlementCheck;
-  /** The purchases that the server accepted as genuine, active or not. */
-  genuinePurchases: Purchase[];
+interface PaidPurchase {
+  purchase: Purchase;
+  verification: Verification;
 }
 
 /** Returns null unless `purchase` is a paid purchase of one of the app's products. */
@@ -40,37 +39,48 @@ function findActivePurchase(verifications: Verification[]): VerifiedPurchase | u
     .find(({ entitlement }) => entitlement.active);
 }
 
-async function verifyPurchases(
-  { verifyReceipt, getCachedReceipt }: CheckDependencies,
+/** Returns null if the server answered for every receipt and none is active. */
+function summarizeVerifications(
+  verifications: Verification[],
+  unreachableStatus: 'unverified' | 'unavailable',
+): EntitlementCheck | null {
+  const purchase = findActivePurchase(verifications);
+  if (purchase !== undefined) {
+    return { status: 'active', purchase };
+  }
+  const isUnreachable = verifications.some(({ status }) => status === 'unreachable');
+  return isUnreachable ? { status: unreachableStatus } : null;
+}
+
+async function verifyPaidPurchases(
   purchases: Purchase[],
-): Promise<CheckResult> {
-  const verifications: Verification[] = [];
-  const genuinePurchases: Purchase[] = [];
+  verifyReceipt: ReceiptVerifier,
+): Promise<PaidPurchase[]> {
+  const paidPurchasesById = new Map<string, PaidPurchase>();
   for (const purchase of purchases) {
     const receipt = createReceipt(purchase);
-    const verification = receipt && (await verifyReceipt(receipt));
-    if (verification !== null) {
-      verifications.push(verification);
-    }
-    if (verification?.status === 'verified') {
-      genuinePurchases.push(purchase);
+    if (receipt !== null && !paidPurchasesById.has(purchase.id)) {
+      paidPurchasesById.set(purchase.id, { purchase, verification: await verifyReceipt(receipt) });
     }
   }
-  const hasPaidPurchase = verifications.length > 0;
-  const cachedReceipt = getCachedReceipt();
-  if (!hasPaidPurchase && cachedReceipt !== null) {
-    verifications.push(await verifyReceipt(cachedReceipt));
-  }
+  return [...paidPurchasesById.values()];
+}
 
-  const activePurchase = findActivePurchase(verifications);
-  if (activePurchase !== undefined) {
-    return { check: { status: 'active', purchase: activePurchase }, genuinePurchases };
+/** Falls back to the cached receipt if there is no paid purchase. Null: nothing is active. */
+async function checkReceipts(
+  { getCachedReceipt, verifyReceipt }: CheckDependencies,
+  paidPurchases: PaidPurchase[],
+  isStoreAvailable: boolean,
+): Promise<EntitlementCheck | null> {
+  if (paidPurchases.length > 0) {
+    const verifications = paidPurchases.map(({ verification }) => verification);
+    return summarizeVerifications(verifications, 'unverified');
   }
-  if (verifications.some(({ status }) => status === 'unreachable')) {
-    return { check: { status: hasPaidPurchase ? 'unverified' : 'unavailable' }, genuinePurchases };
+  const cachedReceipt = getCachedReceipt();
+  if (cachedReceipt !== null) {
+    return summarizeVerifications([await verifyReceipt(cachedReceipt)], 'unavailable');
   }
-  const isPending = purchases.some(({ purchaseState }) => purchaseState === 'pending');
-  return { check: { status: isPending ? 'pending' : 'none' }, genuinePurchases };
+  return isStoreAvailable ? null : { status: 'unavailable' };
 }
 
 /** Google Play refunds a purchase that is not finished in three days. The next check retries. */
@@ -93,19 +103,21 @@ export async function checkEntitlement(
   dependencies: CheckDependencies,
   updatedPurchases: Purchase[],
 ): Promise<EntitlementCheck> {
-  const { listPurchases, persistCheck, getCachedReceipt, logger } = dependencies;
+  const { listPurchases, verifyReceipt, persistCheck, logger } = dependencies;
   const listedPurchases = await listPurchases().catch((error: unknown) => {
     logger.logError('Listing the purchases failed', error);
     return null;
   });
   const purchases = [...updatedPurchases, ...(listedPurchases ?? [])];
-  const purchasesById = new Map(purchases.map((purchase) => [purchase.id, purchase]));
-  const hasNoInput = listedPurchases === null && purchases.length === 0 && !getCachedReceipt();
-  const { check, genuinePurchases }: CheckResult = hasNoInput
-    ? { check: { status: 'unavailable' }, genuinePurchases: [] }
-    : await verifyPurchases(dependencies, [...purchasesById.values()]);
+  const paidPurchases = await verifyPaidPurchases(purchases, verifyReceipt);
+  const receiptCheck = await checkReceipts(dependencies, paidPurchases, listedPurchases !== null);
+  const isPending = purchases.some(({ purchaseState }) => purchaseState === 'pending');
+  const check = receiptCheck ?? { status: isPending ? 'pending' : 'none' };
   if (persistCheck(check)) {
-    await Promise.all(genuinePurchases.map((purchase) => finishPurchase(purchase, logger)));
+    const genuinePurchases = paidPurchases.filter(
+      ({ verification }) => verification.status === 'verified',
+    );
+    await Promise.all(genuinePurchases.map(({ purchase }) => finishPurchase(purchase, logger)));
   }
   return check;
 }

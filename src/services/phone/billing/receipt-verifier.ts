@@ -8,6 +8,7 @@ import {
 } from '../../../../contract/entitlements';
 import type { VerifiedPurchase } from '../../../domain/premium';
 import type { Logger } from '../../logger';
+import { runWithTimeout } from '../../run-with-timeout';
 
 // Longer than the server's own timeout for the store.
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -22,13 +23,15 @@ export type ReceiptVerifier = (receipt: Receipt) => Promise<Verification>;
 export function createReceiptVerifier(serverUrl: string, logger: Logger): ReceiptVerifier {
   return async function verifyReceipt(receipt) {
     try {
-      const body = await ofetch<unknown>(ENTITLEMENTS_PATH, {
-        baseURL: serverUrl,
-        method: 'POST',
-        body: receipt,
-        credentials: 'omit',
-        timeout: REQUEST_TIMEOUT_MS,
-      });
+      const body = await runWithTimeout(REQUEST_TIMEOUT_MS, (signal) =>
+        ofetch<unknown>(ENTITLEMENTS_PATH, {
+          baseURL: serverUrl,
+          method: 'POST',
+          body: receipt,
+          credentials: 'omit',
+          signal,
+        }),
+      );
       const entitlement = v.parse(entitlementSchema, body);
       return { status: 'verified', purchase: { entitlement, receipt } };
     } catch (error) {

@@ -1,4 +1,8 @@
-import { fetchProducts, type MutationRequestPurchaseArgs, type ProductOrSubscription } from 'expo-iap';
+import {
+  fetchProducts,
+  type MutationRequestPurchaseArgs,
+  type ProductOrSubscription,
+} from 'expo-iap';
 
 import {
   LIFETIME_PRODUCT_ID,
