@@ -2,7 +2,8 @@ import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './scripts/chromium';
 
-// Not the default port, so that the tests can run beside `npm run dev`.
+// Not the default port, so that the tests can run beside `npm run dev`. The server derives its port
+// from this one (dev/server/address.ts).
 const PREVIEW_PORT = Number(process.env.BROWSER_TEST_PORT ?? 8190);
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 

@@ -39,7 +39,8 @@ function getNames(cldrCode: string): LocalizedName {
   const style = SHORT_NAME_CODES.includes(cldrCode) ? 'short' : 'long';
   const getName = (language: Language): string =>
     new Intl.DisplayNames(language, { type: 'region', style }).of(cldrCode) ?? cldrCode;
-  return { ar: getName('ar'), en: getName('en') };
+  // CLDR writes "world" in lower case.
+  return { ar: getName('ar'), en: getName('en').replace(/^./, (letter) => letter.toUpperCase()) };
 }
 
 function createTerritory(code: string, cldrCode: string): Territory {

@@ -9,6 +9,13 @@ export const idSchema = v.pipe(
   ),
 );
 
+/** Accepts an option of `picklist` in any letter case, and with spaces around it. */
+export function createKeywordSchema<Keyword extends string>(
+  picklist: v.GenericSchema<Keyword>,
+): v.GenericSchema<string, Keyword> {
+  return v.pipe(v.string(), v.trim(), v.toLowerCase(), picklist);
+}
+
 /** Rejects an unknown field, so that a misspelled one is not ignored. */
 export function createRecordSchema<Entries extends v.ObjectEntries>(
   entries: Entries,
@@ -31,13 +38,10 @@ export function createReferenceSchema<Entry extends { id: string }>(
   return v.pipe(
     v.string(),
     v.trim(),
-    v.rawTransform(({ dataset, addIssue, NEVER }) => {
-      const record = records.find(({ id }) => id === dataset.value);
-      if (record === undefined) {
-        addIssue({ message: `Expected an id from ${fileName} but received "${dataset.value}"` });
-        return NEVER;
-      }
-      return record;
-    }),
+    v.transform((id) => records.find((record) => record.id === id) ?? id),
+    v.custom<Entry>(
+      (recordOrId) => typeof recordOrId !== 'string',
+      ({ received }) => `Expected an id from ${fileName} but received ${received}`,
+    ),
   );
 }

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 
 import { type Broadcaster, broadcasterSchema } from '../../contract/feed';
 import { findTerritory } from '../../contract/territories';
-import { createRecordSchema, idSchema } from './field-schemas';
+import { createKeywordSchema, createRecordSchema, idSchema } from './field-schemas';
 import { readRecords } from './read-records';
 
 export const BROADCASTERS_FILE_NAME = 'broadcasters.json';
@@ -29,6 +29,7 @@ const recordSchema = v.pipe(
   createRecordSchema({
     id: idSchema,
     ...broadcasterSchema.entries,
+    kind: createKeywordSchema(broadcasterSchema.entries.kind),
     territories: v.pipe(v.array(territoryCodeSchema), v.nonEmpty('Expected at least one code')),
     isFixtureOnly: v.optional(v.boolean(), false),
   }),

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { type Fixture, fixtureSchema, type Team } from '../../contract/feed';
 import { getSeason, isSeason } from '../../contract/season';
 import { createSeasonFeed, getFixtureId, type SeasonFeed } from './feed';
-import { createRecordSchema, createReferenceSchema } from './field-schemas';
+import { createKeywordSchema, createRecordSchema, createReferenceSchema } from './field-schemas';
 import { InvalidDataError } from './invalid-data-error';
 import {
   type BroadcasterRecord,
@@ -40,6 +40,9 @@ function createFixtureSchema(
     createRecordSchema({
       round,
       kickoff: v.pipe(
+        v.string(),
+        // Staff can type a space between the date and the time.
+        v.transform((text) => text.trim().replace(/^(.{10}) /, '$1T')),
         kickoff,
         v.check(
           (timestamp) => getSeason(timestamp) === season,
@@ -48,7 +51,7 @@ function createFixtureSchema(
       ),
       home: teamSchema,
       away: teamSchema,
-      status,
+      status: createKeywordSchema(status),
       homeScore,
       awayScore,
       broadcasters: v.optional(

@@ -5,11 +5,9 @@ export function getTeamName({ name, arabicName = name }: Team, language: Languag
   return language === 'ar' ? arabicName : name;
 }
 
-/** Returns the first letter after the article, which most of the league's names share. */
-export function getTeamInitial(team: Team, language: Language): string {
-  return getTeamName(team, language)
-    .replace(/^(Al[- ]|ال)(?=.)/, '')
-    .charAt(0);
+/** Skips the article. Always Latin, because a lone ا or ه beside a score reads as a digit. */
+export function getTeamInitial({ name }: Team): string {
+  return name.replace(/^Al[- ]/, '').charAt(0);
 }
 
 /** Returns each team once. */

@@ -49,7 +49,10 @@ export function BroadcasterRow({ broadcaster }: { broadcaster: Broadcaster }): R
       {(satellite ?? frequency) !== null && (
         <View style={styles.reception}>
           {satellite !== null && (
-            <Detail label={t`Satellite`} value={selectText(satellite, broadcaster.arabicSatellite)} />
+            <Detail
+              label={t`Satellite`}
+              value={selectText(satellite, broadcaster.arabicSatellite)}
+            />
           )}
           {frequency !== null && (
             <Detail

@@ -4,7 +4,6 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { Team } from '../../../contract/feed';
 import { getTeamInitial } from '../../domain/football';
-import { useFormatter } from '../../i18n';
 import { useLogoImageUri } from '../../storage';
 import { Text, useTheme } from '../../ui';
 import { SHIELD_FIELD_TRANSFORM, SHIELD_PATH } from './shield-path';
@@ -22,7 +21,8 @@ export function Shield({ size, initial }: { size: number; initial?: string }): R
           d={SHIELD_PATH}
           transform={SHIELD_FIELD_TRANSFORM}
           fill="none"
-          stroke={colors.inactive}
+          stroke={colors.textSecondary}
+          strokeOpacity={0.3}
           strokeWidth={3}
         />
       </Svg>
@@ -41,12 +41,11 @@ export function Shield({ size, initial }: { size: number; initial?: string }): R
 
 /** Decorative: the club's name is always beside it. */
 export function ClubCrest({ team, size }: { team: Team; size: number }): ReactNode {
-  const { language } = useFormatter();
   const uri = useLogoImageUri(team);
   // A URI, not a flag, because a list reuses this component for other clubs.
   const [failedUri, setFailedUri] = useState<string | null>(null);
   if (uri === null || uri === failedUri) {
-    return <Shield size={size} initial={getTeamInitial(team, language)} />;
+    return <Shield size={size} initial={getTeamInitial(team)} />;
   }
   return (
     <Image

@@ -27,7 +27,13 @@ export function DayHeading({ day }: { day: MatchDay }): ReactNode {
   const roundNumber = round === null ? null : formatNumber(round);
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="caption" font="semibold" color="textSecondary" style={styles.date}>
+      <Text
+        role="heading"
+        variant="caption"
+        font="semibold"
+        color="textSecondary"
+        style={styles.date}
+      >
         {dateText}
       </Text>
       {roundNumber !== null && (

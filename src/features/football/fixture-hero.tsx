@@ -36,5 +36,10 @@ export function FixtureHero({ fixture }: { fixture: Fixture }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xl },
+  content: {
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.sm,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xl,
+  },
 });

@@ -62,7 +62,9 @@ function BroadcastDetails({ fixture, snapshot, refresh }: BroadcastDetailsProps)
       flexiblePart="content"
     >
       <FeedHeader snapshot={snapshot} refresh={refresh}>
-        <FeedCaption text={broadcasters ? t`Showing this match` : t`Season rights holders`} />
+        <FeedCaption
+          text={broadcasters ? t`This match’s broadcasters` : t`Season rights holders`}
+        />
       </FeedHeader>
       <BroadcasterList broadcasters={broadcasters ?? snapshot.rightsHolders} />
     </HeroScreen>

@@ -39,7 +39,9 @@ export function FootballTile(): ReactNode {
     <ToolTile
       href="/football"
       title={t`Football`}
-      detail={nextMatchText === null ? t`Saudi Pro League` : joinDetails([...teamNames, nextMatchText])}
+      detail={
+        nextMatchText === null ? t`Saudi Pro League` : joinDetails([...teamNames, nextMatchText])
+      }
       emblem={<IconBadge icon={SoccerBallIcon} />}
     />
   );

@@ -50,7 +50,7 @@ export function MatchStatus({ summary, kickoffVariant, children }: MatchStatusPr
           variant={kickoffVariant}
           color={state === 'upcoming' ? 'text' : 'textSecondary'}
           isCentered
-          style={[styles.kickoff, state === 'postponed' && styles.canceledKickoff]}
+          style={styles.kickoff}
         >
           {kickoffTime}
         </Text>
@@ -68,7 +68,9 @@ function StateBadge({ state, name }: { state: FixtureState; name: string }): Rea
   const { colors } = useTheme();
   const badge = BADGE_COLORS[state];
   return (
-    <View style={[styles.line, styles.badge, badge && { backgroundColor: colors[badge.background] }]}>
+    <View
+      style={[styles.line, styles.badge, badge && { backgroundColor: colors[badge.background] }]}
+    >
       {state === 'live' && <View style={[styles.liveDot, { backgroundColor: colors.danger }]} />}
       <Text
         variant="caption"
@@ -104,7 +106,6 @@ const styles = StyleSheet.create({
   column: { alignItems: 'center', gap: 2 },
   score: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   kickoff: { alignSelf: 'stretch' },
-  canceledKickoff: { textDecorationLine: 'line-through' },
   line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   lineText: { flexShrink: 1 },
   badge: { paddingHorizontal: SPACING.sm, paddingVertical: 1, borderRadius: RADIUS.control },

@@ -67,7 +67,12 @@ const styles = StyleSheet.create({
   side: { flex: 2 },
   center: { flex: 3 },
   clubColumn: { alignItems: 'center', gap: SPACING.xs },
-  clubRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  clubRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
   columnName: { alignSelf: 'stretch' },
   rowName: { flexShrink: 1 },
 });
