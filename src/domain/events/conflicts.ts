@@ -1,10 +1,9 @@
 import { getModulo } from '../math';
 import { convertToEpochDay, type IsoDate, MINUTES_PER_DAY } from '../time';
 import type { CalendarEvent, EventTime } from './event';
-import { listCandidateDays, listOccurrences } from './expand-occurrences';
+import { listCoveringDays, listOccurrences } from './expand-occurrences';
 import type { ExpansionContext } from './expansion-context';
 import {
-  coversDayRange,
   createOccurrence,
   getDurationMinutes,
   getStartWallMinute,
@@ -47,10 +46,10 @@ function findConflict(
   const durationMinutes = getDurationMinutes(otherEvent.time);
   let conflict: Conflict | null = null;
   let index = 0;
-  for (const day of listCandidateDays(otherEvent, range, context)) {
+  for (const day of listCoveringDays(otherEvent, range, context)) {
     const start = getStartWallMinute(otherEvent.time, day, context);
     const end = start + durationMinutes;
-    let occurrence = coversDayRange(start, end, range) ? occurrences[index] : undefined;
+    let occurrence = occurrences[index];
     while (occurrence && occurrence.startWallMinute < end) {
       if (start < occurrence.endWallMinute) {
         conflict ??= {

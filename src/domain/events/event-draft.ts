@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { CalendarSystem } from '../calendar';
 import { titleSchema } from '../records';
-import { addDays, type IsoDate, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../time';
+import { type IsoDate, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../time';
 import { type EventTime, MAX_EVENT_DAYS, type RecurrencePattern } from './event';
 import { notesSchema } from './event-schema';
 import { getDurationMinutes } from './occurrence';
@@ -99,11 +99,6 @@ export function getDraftStartDate(
   hijriAdjustmentDays: number,
 ): IsoDate {
   return findFirstPatternDate(pattern, { date, calendar, hijriAdjustmentDays });
-}
-
-/** For an all-day or fixed-time draft. */
-export function getDraftEndDate(draft: EventDraft, startDate: IsoDate): IsoDate {
-  return addDays(startDate, !draft.isAllDay && isOvernight(draft) ? 1 : draft.endDayOffset);
 }
 
 /** Returns the errors in the order of the form's fields. */

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { CalendarSystem } from '../calendar';
+import { createIntegerSchema } from '../math';
 import { PRAYER_TIME_NAMES } from '../prayer';
 import { RECORD_SCHEMA_ENTRIES } from '../records';
 import { type DateFields, isIsoDate, parseIsoDate, MINUTES_PER_DAY, MONTHS_PER_YEAR, WEEKDAYS } from '../time';
@@ -26,10 +27,6 @@ export function isEventDate(text: string): boolean {
   const { minYear, maxYear } = DATE_LIMITS.gregorian;
   const { year } = parseIsoDate(text);
   return isIsoDate(text) && year >= minYear && year <= maxYear;
-}
-
-function createIntegerSchema(minimum: number, maximum: number): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
 }
 
 function removeDuplicates<Value>(values: Value[]): Value[] {

@@ -3,7 +3,6 @@ import type { CalendarEvent } from './event';
 import type { ExpansionContext } from './expansion-context';
 import {
   compareOccurrences,
-  coversDayRange,
   createOccurrence,
   getDurationMinutes,
   getLastCoveredDay,
@@ -20,30 +19,46 @@ function createDayRange(firstDate: IsoDate, lastDate: IsoDate): DayRange {
   return { firstDay: convertToEpochDay(firstDate), lastDay: convertToEpochDay(lastDate) };
 }
 
-/** Returns the series days whose occurrence can reach into `range`; some at the edges may not. */
-export function listCandidateDays(
+/** Returns the days of the series whose occurrence covers a day of `range`, ascending. */
+export function listCoveringDays(
   event: CalendarEvent,
-  { firstDay, lastDay }: DayRange,
+  range: DayRange,
   context: ExpansionContext,
 ): number[] {
+  const durationMinutes = getDurationMinutes(event.time);
   const shiftDays = event.time.kind === 'prayer' ? MAX_PRAYER_SHIFT_DAYS : 0;
-  const durationDays = Math.ceil(getDurationMinutes(event.time) / MINUTES_PER_DAY);
-  const range = { firstDay: firstDay - durationDays - shiftDays, lastDay: lastDay + shiftDays };
-  return listSeriesDays(event, range, context.hijriAdjustmentDays);
+  const firstDay = range.firstDay - Math.ceil(durationMinutes / MINUTES_PER_DAY) - shiftDays;
+  const lastDay = range.lastDay + shiftDays;
+  const days = listSeriesDays(event, { firstDay, lastDay }, context.hijriAdjustmentDays);
+
+  function isOutsideRange(day: number | undefined): boolean {
+    if (day === undefined) {
+      return false;
+    }
+    const start = getStartWallMinute(event.time, day, context);
+    return (
+      getWallDay(start) > range.lastDay ||
+      getLastCoveredDay(start, start + durationMinutes) < range.firstDay
+    );
+  }
+
+  // The starts ascend, so only the days at either end can be outside the range.
+  while (isOutsideRange(days[0])) {
+    days.shift();
+  }
+  while (isOutsideRange(days.at(-1))) {
+    days.pop();
+  }
+  return days;
 }
 
-/** Returns the occurrences of `event` that cover a day of `range`, in the order of the series. */
+/** Returns the occurrences of `event` that cover a day of `range`, ordered by start. */
 export function listOccurrences(
   event: CalendarEvent,
   range: DayRange,
   context: ExpansionContext,
 ): Occurrence[] {
-  return listCandidateDays(event, range, context)
-    .map((day) => createOccurrence(event, day, context))
-    .filter(
-      ({ startWallMinute, endWallMinute }) =>
-coversDayRange(startWallMinute, endWallMinute, range),
-    );
+  return listCoveringDays(event, range, context).map((day) => createOccurrence(event, day, context));
 }
 
 /** Returns each occurrence that covers a date from `firstDate` to `lastDate`, ordered by start. */
@@ -67,7 +82,7 @@ export function findEventDates(
   const range = createDayRange(firstDate, lastDate);
   const coveredDays = new Set<number>();
   for (const event of events) {
-    for (const seriesDay of listCandidateDays(event, range, context)) {
+    for (const seriesDay of listCoveringDays(event, range, context)) {
       const start = getStartWallMinute(event.time, seriesDay, context);
       const end = start + getDurationMinutes(event.time);
       const lastDay = Math.min(getLastCoveredDay(start, end), range.lastDay);

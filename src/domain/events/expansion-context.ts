@@ -7,6 +7,7 @@ import {
 import {
   convertToIsoDate,
   getUtcOffsetMinutes,
+  type IsoDate,
   MINUTES_PER_DAY,
   MS_PER_DAY,
   MS_PER_MINUTE,
@@ -17,6 +18,8 @@ export interface ExpansionContext {
   /** The phone's zone. */
   timeZone: string;
   hijriAdjustmentDays: number;
+  /** A cached `convertToIsoDate`, which would otherwise be most of an expansion's cost. */
+  getIsoDate: (epochDay: number) => IsoDate;
   /** Returns the wall minute that is `offsetMinutes` after a prayer of the saved location's date. */
   getPrayerWallMinute: (epochDay: number, prayer: PrayerTimeName, offsetMinutes: number) => number;
 }
@@ -49,6 +52,7 @@ export function createExpansionContext(
   return {
     timeZone,
     hijriAdjustmentDays: settings.hijriAdjustmentDays,
+    getIsoDate: memoizeByDay(convertToIsoDate),
     getPrayerWallMinute: (epochDay, prayer, offsetMinutes) => {
       const epochMinute = getPrayerDay(epochDay)[prayer].getTime() / MS_PER_MINUTE + offsetMinutes;
       const utcOffsetMinutes =

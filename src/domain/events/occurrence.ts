@@ -2,7 +2,6 @@ import { getModulo } from '../math';
 import { convertToInstant, convertToIsoDate, type IsoDate, MINUTES_PER_DAY } from '../time';
 import type { CalendarEvent, EventTime } from './event';
 import type { ExpansionContext } from './expansion-context';
-import type { DayRange } from './series-days';
 
 /**
  * A wall minute is a reading of the phone's clock: `epochDay * 1440 + minuteOfDay`. The end is
@@ -59,18 +58,6 @@ export function getLastCoveredDay(startWallMinute: number, endWallMinute: number
   return getWallDay(Math.max(startWallMinute, endWallMinute - 1));
 }
 
-export function coversDayRange(
-  startWallMinute: number,
-  endWallMinute: number,
-  { firstDay, lastDay }: DayRange,
-): boolean {
-  const rangeStart = firstDay * MINUTES_PER_DAY;
-  return (
-    startWallMinute < (lastDay + 1) * MINUTES_PER_DAY &&
-    (endWallMinute > rangeStart || startWallMinute === rangeStart)
-  );
-}
-
 export function getCoveredDates({ startWallMinute, endWallMinute }: Occurrence): {
   firstDate: IsoDate;
   lastDate: IsoDate;
@@ -89,7 +76,7 @@ export function createOccurrence(
   const startWallMinute = getStartWallMinute(event.time, epochDay, context);
   return {
     event,
-    date: convertToIsoDate(epochDay),
+    date: context.getIsoDate(epochDay),
     startWallMinute,
     endWallMinute: startWallMinute + getDurationMinutes(event.time),
   };

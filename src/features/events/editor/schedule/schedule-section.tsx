@@ -5,8 +5,8 @@ import { SunIcon } from 'phosphor-react-native/src/icons/Sun';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getDraftEndDate, movePattern } from '../../../../domain/events';
-import { countDaysBetween, type IsoDate } from '../../../../domain/time';
+import { movePattern } from '../../../../domain/events';
+import { addDays, countDaysBetween, type IsoDate } from '../../../../domain/time';
 import { useSetting } from '../../../../storage';
 import { FieldError, RowGroup, SegmentedControl, SwitchRow } from '../../../../ui';
 import { GroupPanel } from '../../group-panel';
@@ -22,8 +22,6 @@ export function ScheduleSection({ form }: FormSectionProps): ReactNode {
   const { hijriAdjustmentDays } = useSetting('prayer');
   const { draft, firstOccurrence, errors, updateDraft } = form;
   const { kind } = firstOccurrence.event.time;
-  const startDate = firstOccurrence.date;
-  const endDate = getDraftEndDate(draft, startDate);
 
   function selectStartDate(date: IsoDate): void {
     const anchor = { date, calendar: draft.calendar, hijriAdjustmentDays };
@@ -37,7 +35,7 @@ export function ScheduleSection({ form }: FormSectionProps): ReactNode {
           <DateRow
             icon={CalendarDotsIcon}
             title={draft.pattern ? t`First date` : t`Date`}
-            date={startDate}
+            date={firstOccurrence.date}
             onSelect={selectStartDate}
             testID="start-date"
           />
@@ -61,23 +59,30 @@ export function ScheduleSection({ form }: FormSectionProps): ReactNode {
             </GroupPanel>
           )}
           {kind === 'fixed' && <ClockRangeRow form={form} />}
-          {kind === 'prayer' ? (
-            <PrayerTimeRows form={form} />
-          ) : (
-            <DateRow
-              icon={CalendarCheckIcon}
-              title={t`End date`}
-              date={endDate === startDate ? null : endDate}
-              minimumDate={startDate}
-              emptyOption={{ title: t`Same day`, onSelect: () => updateDraft({ endDayOffset: 0 }) }}
-              onSelect={(date) => updateDraft({ endDayOffset: countDaysBetween(startDate, date) })}
-              testID="end-date"
-            />
-          )}
+          {kind === 'prayer' ? <PrayerTimeRows form={form} /> : <EndDateRow form={form} />}
         </RowGroup>
         {errors.longDuration !== undefined && <FieldError message={errors.longDuration} />}
       </View>
       <SpannedPrayerNote occurrence={firstOccurrence} />
     </>
+  );
+}
+
+function EndDateRow({ form: { draft, firstOccurrence, updateDraft } }: FormSectionProps): ReactNode {
+  const { t } = useLingui();
+  const startDate = firstOccurrence.date;
+  const minimumDayOffset = !draft.isAllDay && draft.endMinuteOfDay < draft.startMinuteOfDay ? 1 : 0;
+  const dayOffset = Math.max(draft.endDayOffset, minimumDayOffset);
+  const sameDayOption = { title: t`Same day`, onSelect: (): void => updateDraft({ endDayOffset: 0 }) };
+  return (
+    <DateRow
+      icon={CalendarCheckIcon}
+      title={t`End date`}
+      date={dayOffset === 0 ? null : addDays(startDate, dayOffset)}
+      minimumDate={addDays(startDate, minimumDayOffset)}
+      emptyOption={minimumDayOffset === 0 ? sameDayOption : undefined}
+      onSelect={(date) => updateDraft({ endDayOffset: countDaysBetween(startDate, date) })}
+      testID="end-date"
+    />
   );
 }
