@@ -14,6 +14,8 @@ export interface NumberFormatter {
 }
 
 const ARABIC_DECIMAL_SEPARATOR = '٫';
+// The Arabic letter mark keeps the sign after the digits in a text that has no letter.
+const ARABIC_PERCENT_SIGN = '٪\u061C';
 // Keeps the sign to the left of the digits in a right-to-left paragraph.
 const LEFT_TO_RIGHT_MARK = '\u200E';
 
@@ -38,7 +40,8 @@ export function createNumberFormatter(digitSet: DigitSet): NumberFormatter {
     formatDigits,
     formatNumber,
     formatSignedNumber,
-    formatPercent: (fraction) => formatNumber(100 * fraction) + (digitSet === 'arabic' ? '٪' : '%'),
+    formatPercent: (fraction) =>
+      formatNumber(100 * fraction) + (digitSet === 'arabic' ? ARABIC_PERCENT_SIGN : '%'),
     formatDegrees: (degrees, maxFractionDigits) => `${formatNumber(degrees, maxFractionDigits)}°`,
   };
 }
