@@ -8,7 +8,7 @@ const IGNORED_PATHS = ['/node_modules/', '<rootDir>/(output|android|ios|dev/dist
 
 // Packages that are published as ES modules or as source.
 const UNTRANSPILED_PACKAGES =
-  '@?react-native|@?expo|standard-navigation|phosphor-react-native|@shopify|@formatjs|@noble';
+  '@?react-native|@?expo|standard-navigation|phosphor-react-native|@shopify|@formatjs|@noble|ofetch';
 
 function createPhoneProject(
   displayName,
@@ -28,7 +28,11 @@ function createPhoneProject(
     testEnvironment: '<rootDir>/test/support/phone-environment.js',
     testMatch: TEST_MATCH,
     testPathIgnorePatterns: [...IGNORED_PATHS, `<rootDir>/${NODE_TESTS}`],
-    transform: { ...transform, '\\.po$': '<rootDir>/test/support/catalog-transformer.js' },
+    transform: {
+      ...transform,
+      '\\.mjs$': 'babel-jest',
+      '\\.po$': '<rootDir>/test/support/catalog-transformer.js',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES})`,
       '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
