@@ -1,0 +1,28 @@
+import ICAL from 'ical.js';
+
+import { SkippedEventError } from '../errors';
+import type { JcalComponent } from '../jcal';
+
+// ical.js drops whatever follows the seconds, and would read 090000+0100 as a floating time.
+const TIME_SUFFIX_PATTERN = /\nDT(?:START|END).*:\d{8}T\d{6}[^Z\s].*/;
+
+/** Runs an ical.js call, which reports bad input with `Error`, `TypeError` or `ParserError`. */
+export function callParser<Result>(parseInput: () => Result): Result {
+  try {
+    return parseInput();
+  } catch (cause) {
+    throw new SkippedEventError('malformed', 'ical.js rejected the component', { cause });
+  }
+}
+
+export function parseComponent(text: string): JcalComponent {
+  const invalidLine = TIME_SUFFIX_PATTERN.exec(text)?.[0].trim();
+  if (invalidLine !== undefined) {
+    throw new SkippedEventError('malformed', `only Z may follow a time, received "${invalidLine}"`);
+  }
+  return callParser(() => ICAL.parse(text) as JcalComponent);
+}
+
+export function parseDuration(value: unknown): InstanceType<typeof ICAL.Duration> {
+  return callParser(() => ICAL.Duration.fromString(String(value)));
+}
