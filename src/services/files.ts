@@ -4,9 +4,7 @@ export interface TextFile {
 }
 
 export type PickResult =
-  | { status: 'picked'; file: TextFile }
-  | { status: 'canceled' }
-  | { status: 'tooLarge' };
+  { status: 'picked'; file: TextFile } | { status: 'canceled' } | { status: 'tooLarge' };
 
 export interface FilesService {
   /** Opens the system's document picker. A file over `maxBytes` is not read. Rejects if reading fails. */

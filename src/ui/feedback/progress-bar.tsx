@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { ColorName } from '../theme/colors';
 import { RADIUS } from '../theme/metrics';
-import { createStylesHook } from '../theme/theme';
+import { createStylesHook, useTheme } from '../theme/theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
   /** For screen readers. */
   label: string;
+  color?: ColorName;
 }
 
-export function ProgressBar({ fraction, label }: ProgressBarProps): ReactNode {
+export function ProgressBar({ fraction, label, color = 'primary' }: ProgressBarProps): ReactNode {
+  const { colors } = useTheme();
   const styles = useStyles();
   const percentage = Math.round(100 * fraction);
   return (
@@ -24,12 +27,12 @@ export function ProgressBar({ fraction, label }: ProgressBarProps): ReactNode {
       aria-valuenow={percentage}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percentage}%` }]} />
+      <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   track: { overflow: 'hidden', borderRadius: RADIUS.full, backgroundColor: colors.border },
-  fill: { height: 6, borderRadius: RADIUS.full, backgroundColor: colors.primary },
+  fill: { height: 6, borderRadius: RADIUS.full },
 }));
