@@ -1,3 +1,2 @@
-export function StudioCard(): null {
-  return null;
-}
+export { StudioCard } from './studio-card';
+export { StudioScreen } from './studio-screen';

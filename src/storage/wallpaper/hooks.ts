@@ -1,10 +1,23 @@
 import { useStore } from 'zustand';
 
+import { isIsoDate, type IsoDate } from '../../domain/time';
 import type { WallpaperConfig } from '../../domain/wallpaper';
 import { useStores } from '../store-hooks';
 
 export function useWallpaperConfig(): WallpaperConfig {
   return useStore(useStores().wallpaper);
+}
+
+/** Returns the number of stored images for `today` and later dates. */
+export function useReadyImageCount(today: IsoDate): number {
+  return useStore(
+    useStores().wallpaperImages,
+    ({ digests }) => Object.keys(digests).filter((name) => isIsoDate(name) && name >= today).length,
+  );
+}
+
+export function useHasWallpaperRefreshFailed(): boolean {
+  return useStore(useStores().hasWallpaperRefreshFailed);
 }
 
 /** Returns the props with which the root view counts every touch event in the app. */

@@ -22,6 +22,8 @@ interface WallpaperImagesState {
 export interface WallpaperStores {
   wallpaper: PersistedStore<WallpaperConfig>;
   wallpaperImages: PersistedStore<WallpaperImagesState>;
+  /** Whether the last run of the daily refresh failed. It is not persisted. */
+  hasWallpaperRefreshFailed: StoreApi<boolean>;
   /** The number of touch events since launch. Each one postpones the rendering of images. */
   touchEventCount: StoreApi<number>;
 }
@@ -55,6 +57,7 @@ export function createWallpaperStores(persistence: Persistence): WallpaperStores
       version: 1,
       schema: wallpaperImagesSchema,
     }),
+    hasWallpaperRefreshFailed: createStore<boolean>(() => false),
     touchEventCount: createStore(() => 0),
   };
 }

@@ -1,0 +1,8 @@
+export function downloadFile(file: File): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(file);
+  link.download = file.name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+  return Promise.resolve();
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CalendarSwitch } from '../../components';
+import { OrganizerError } from '../../components/events';
+import type { WallpaperFonts } from '../../components/wallpaper';
+import { getElement, getModulo } from '../../domain/math';
+import { BACKGROUND_IDS, type BackgroundId, getBackgroundChanges } from '../../domain/wallpaper';
+import { useOrganizer, useStores, useWallpaperConfig } from '../../storage';
+import { ScreenScrollView, SPACING, SwipeArea } from '../../ui';
+import { BackgroundPicker } from './background-picker';
+import { DailyRefreshSection } from './daily-refresh-section';
+import { ElementChips } from './element-chips';
+import { ExportButtons } from './export-buttons';
+import { useStudioWallpaper } from './use-studio-wallpaper';
+import { WallpaperPreview } from './wallpaper-preview';
+
+interface WallpaperEditorProps {
+  /** Null while they load. */
+  fonts: WallpaperFonts | null;
+  onOpenHelp: () => void;
+}
+
+export function WallpaperEditor({ fonts, onOpenHelp }: WallpaperEditorProps): ReactNode {
+  const { updateState: updateConfig } = useStores().wallpaper;
+  const { backgroundId, dominantCalendar, elements } = useWallpaperConfig();
+  const wallpaper = useStudioWallpaper();
+  const hasOrganizerFailed = useOrganizer().status === 'failed';
+
+  function selectBackground(id: BackgroundId): void {
+    updateConfig(getBackgroundChanges(id));
+  }
+
+  function stepBackground(step: number): void {
+    const index = getModulo(BACKGROUND_IDS.indexOf(backgroundId) + step, BACKGROUND_IDS.length);
+    selectBackground(getElement(BACKGROUND_IDS, index));
+  }
+
+  return (
+    <>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        {hasOrganizerFailed && <OrganizerError isCompact />}
+        <SwipeArea onSwipe={stepBackground} testID="preview-swipe">
+          <WallpaperPreview wallpaper={wallpaper} fonts={fonts} />
+        </SwipeArea>
+        <BackgroundPicker selectedId={backgroundId} onSelect={selectBackground} />
+        <CalendarSwitch
+          calendar={dominantCalendar}
+          onChange={(calendar) => updateConfig({ dominantCalendar: calendar })}
+        />
+        <ElementChips
+          elements={elements}
+          onChange={(changedElements) => updateConfig({ elements: changedElements })}
+        />
+        <DailyRefreshSection onOpenHelp={onOpenHelp} />
+      </ScreenScrollView>
+      <ExportButtons wallpaper={wallpaper} fonts={fonts} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 10, paddingBottom: SPACING.xs },
+});
