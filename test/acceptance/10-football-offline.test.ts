@@ -23,7 +23,7 @@ it('shows the cached logos offline', () => {
 });
 
 it('shows the cached broadcasters offline', async () => {
-  await pressControl('radio', 'Broadcasters');
+  await pressControl('radio', 'Broadcasts');
 
   expect(screen.getByText('Thmanyah app')).toBeVisible();
 });

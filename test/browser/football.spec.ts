@@ -49,7 +49,7 @@ test.describe('after the server stops', () => {
     await server.close();
     await page.reload();
 
-    await expect(page.getByText(/^You’re offline\. Updated/)).toBeVisible();
+    await expect(page.getByText(/^You’re offline\.\sUpdated/)).toBeVisible();
     await expect(logos).toHaveCount(2);
   });
 });

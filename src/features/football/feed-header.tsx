@@ -35,8 +35,8 @@ export function FeedHeader({ snapshot, refresh, children }: FeedHeaderProps): Re
   const { status, requestRefresh } = refresh;
   const hasFailed = status !== 'loading' && status !== 'loaded';
   const failureMessages = {
-    offline: t`You’re offline. ${updatedText}`,
-    unavailable: t`Couldn’t refresh. ${updatedText}`,
+    offline: t`You’re offline.`,
+    unavailable: t`Couldn’t refresh.`,
     unpublished: t`The new season isn’t published yet.`,
   };
   return (
@@ -44,7 +44,7 @@ export function FeedHeader({ snapshot, refresh, children }: FeedHeaderProps): Re
       {hasFailed && (
         <Banner
           icon={FAILURE_ICONS[status]}
-          message={failureMessages[status]}
+          message={`${failureMessages[status]}\n${updatedText}`}
           actions={[{ label: t`Retry`, onPress: requestRefresh }]}
         />
       )}

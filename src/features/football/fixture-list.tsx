@@ -65,7 +65,7 @@ function ListItem({ item }: { item: FixtureItem }): ReactNode {
       return <DayHeading day={item.day} />;
     case 'noMatchToday':
       return (
-        <Card style={styles.groupEnd}>
+        <Card style={[styles.noMatchCard, styles.groupEnd]}>
           <Row icon={CalendarBlankIcon} title={t`No matches today`} />
         </Card>
       );
@@ -101,6 +101,7 @@ function EmptyList({ listName }: { listName: FixtureListName }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.sm },
+  noMatchCard: { marginTop: SPACING.sm },
   groupEnd: { marginBottom: SPACING.xl },
   emptyList: { paddingTop: '20%' },
 });

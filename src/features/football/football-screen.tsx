@@ -43,7 +43,7 @@ function SeasonLists(props: SeasonProps): ReactNode {
           options={[
             { value: 'fixtures', title: t`Fixtures` },
             { value: 'results', title: t({ message: 'Results', context: 'football' }) },
-            { value: 'broadcasters', title: t`Broadcasters` },
+            { value: 'broadcasters', title: t`Broadcasts` },
           ]}
           selectedValue={listName}
           onSelect={setListName}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PRAYER_ICONS } from '../../components';
 import type { FixtureState } from '../../domain/football';
@@ -18,6 +18,8 @@ import {
 import type { FixtureSummary } from './use-fixture-summary';
 
 const LIVE_DOT_SIZE = 7;
+// In a narrower window, "Maghrib at 5:29 PM" fits between the clubs only without its icon.
+const MIN_WIDTH_FOR_NOTE_ICON = 360;
 
 const BADGE_COLORS: Partial<Record<FixtureState, Record<'background' | 'content', ColorName>>> = {
   live: { background: 'dangerContainer', content: 'danger' },
@@ -92,9 +94,10 @@ interface MatchNoteProps {
 }
 
 export function MatchNote({ icon, text, color }: MatchNoteProps): ReactNode {
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_NOTE_ICON;
   return (
     <View style={styles.line}>
-      <Icon glyph={icon} color={color} size={ICON_SIZE.small} />
+      {hasIcon && <Icon glyph={icon} color={color} size={ICON_SIZE.small} />}
       <Text variant="caption" color={color} isCentered style={styles.lineText}>
         {text}
       </Text>
