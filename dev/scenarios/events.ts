@@ -28,7 +28,11 @@ const NIGHT_SHIFT = buildEvent({
   time: { kind: 'fixed', startMinuteOfDay: 20 * 60, durationMinutes: 10 * 60 },
 });
 
-function buildScenario(path: string, events: CalendarEvent[], pressedTestIds: string[] = []): Scenario {
+function buildScenario(
+  path: string,
+  events: CalendarEvent[],
+  pressedTestIds: string[] = [],
+): Scenario {
   return {
     path: `/events/${path}`,
     seedStores: ({ organizer }) => organizer.saveChanges({ events }),
@@ -78,22 +82,42 @@ export const EVENT_SCENARIOS: Scenarios = {
   'event-picker-weekly': buildEditorScenario(STUDY_GROUP, ['repeat']),
   'event-picker-monthly': buildEditorScenario(LAST_MONDAY_VISIT, ['repeat']),
   'event-picker-reminder': buildEditorScenario(FAMILY_VISIT, ['add-reminder']),
-  'event-picker-reminder-custom': buildEditorScenario(FAMILY_VISIT, ['add-reminder', 'custom-reminder']),
+  'event-picker-reminder-custom': buildEditorScenario(FAMILY_VISIT, [
+    'add-reminder',
+    'custom-reminder',
+  ]),
   'event-conflict-one': buildConflictScenario(LAST_MONDAY_VISIT, [STUDY_GROUP]),
   'event-conflict-several': buildConflictScenario(NIGHT_SHIFT, [
     LAST_MONDAY_VISIT,
-    { ...QURAN_CIRCLE, time: { kind: 'prayer', prayer: 'isha', offsetMinutes: 60, durationMinutes: 45 } },
+    {
+      ...QURAN_CIRCLE,
+      time: { kind: 'prayer', prayer: 'isha', offsetMinutes: 60, durationMinutes: 45 },
+    },
   ]),
   'event-conflict-all-day': buildConflictScenario(UMRAH_TRIP, [
-    buildEvent({ title: 'Book fair', start: UMRAH_TRIP.start, time: { kind: 'allDay', dayCount: 1 } }),
+    buildEvent({
+      title: 'Book fair',
+      start: UMRAH_TRIP.start,
+      time: { kind: 'allDay', dayCount: 1 },
+    }),
   ]),
   'event-details-series': buildScenario(FAMILY_VISIT.id, [FAMILY_VISIT]),
   'event-details-prayer': buildScenario(QURAN_CIRCLE.id, [
     { ...QURAN_CIRCLE, recurrence: STUDY_GROUP.recurrence },
   ]),
   'event-details-all-day': buildScenario(UMRAH_TRIP.id, [UMRAH_TRIP]),
+  'event-details-alerts-blocked': {
+    ...buildScenario(UMRAH_TRIP.id, [UMRAH_TRIP]),
+    configureServices: ({ notifications }) => {
+      notifications.permission = 'blocked';
+    },
+  },
   'event-details-scope': buildScenario(FAMILY_VISIT.id, [FAMILY_VISIT], ['delete-event']),
-  'event-details-undo': buildScenario(FAMILY_VISIT.id, [FAMILY_VISIT], ['delete-event', 'scope-occurrence']),
+  'event-details-undo': buildScenario(
+    FAMILY_VISIT.id,
+    [FAMILY_VISIT],
+    ['delete-event', 'scope-occurrence'],
+  ),
   'event-details-missing': buildScenario(FAMILY_VISIT.id, []),
   'event-details-database-error': {
     ...buildScenario(FAMILY_VISIT.id, [FAMILY_VISIT]),

@@ -8,4 +8,7 @@ const MIGRATIONS_DIRECTORY = 'src/storage/organizer/migrations';
 const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map(({ sql }) =>
   sql.map((statement) => statement.trim()),
 );
-writeFileSync(`${MIGRATIONS_DIRECTORY}/statements.json`, `${JSON.stringify(migrations, null, 2)}\n`);
+writeFileSync(
+  `${MIGRATIONS_DIRECTORY}/statements.json`,
+  `${JSON.stringify(migrations, null, 2)}\n`,
+);

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEvent } from '../../dev/scenarios/sample-events';
-import { enterTitle, getStoredEvents, renderWithEvents, selectOptions } from '../support/event-editor';
+import {
+  enterTitle,
+  getStoredEvents,
+  renderWithEvents,
+  selectOptions,
+} from '../support/event-editor';
 import { pressButton } from '../support/render-app';
 
 /** Saves an event from 10:30 to 11:30 beside one from 10:00 to 11:00. */

@@ -67,6 +67,9 @@ export function createEventArbitrary(dateArbitrary) {
     .tuple(createSeriesDraftArbitrary(dateArbitrary), fc.uuid(), timeArbitrary, fc.nat(3))
     .map(([draft, id, time, variantIndex]) => {
       const pattern = variantIndex === 0 ? null : draft.pattern;
-      return { ...convertToEvent({ ...draft, pattern }, { id, createdAt: 0, updatedAt: 0 }, 0), time };
+      return {
+        ...convertToEvent({ ...draft, pattern }, { id, createdAt: 0, updatedAt: 0 }, 0),
+        time,
+      };
     });
 }

@@ -4,7 +4,11 @@ import { TRANSITION_MS } from '../../src/ui';
 import { pressButton, pressControl, renderApp } from './render-app';
 
 export function renderWithEvents(path, events, scenario = {}) {
-  return renderApp({ path, seedStores: ({ organizer }) => organizer.saveChanges({ events }), ...scenario });
+  return renderApp({
+    path,
+    seedStores: ({ organizer }) => organizer.saveChanges({ events }),
+    ...scenario,
+  });
 }
 
 export function getStoredEvents({ stores }) {

@@ -6,7 +6,9 @@ const loadCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
 Object.defineProperty(Array, Symbol.hasInstance, {
   configurable: true,
   value(instance) {
-    return this === Array ? Array.isArray(instance) : Object[Symbol.hasInstance].call(this, instance);
+    return this === Array
+      ? Array.isArray(instance)
+      : Object[Symbol.hasInstance].call(this, instance);
   },
 });
 

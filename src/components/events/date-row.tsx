@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { DatePicker, DualDate } from '../dates';
 import type { IsoDate } from '../../domain/time';
 import { Button, LinkRow, Row, type RowLabelProps, Sheet, Touchable } from '../../ui';
+import { DatePicker, DualDate } from '../dates';
 import { useSheetState } from './use-sheet-state';
 
 interface DateRowProps extends RowLabelProps {
@@ -48,7 +48,9 @@ export function DateRow({
       )}
       <Sheet {...sheet} title={label.title}>
         <DatePicker date={date} minimumDate={minimumDate} onSelect={selectDate} />
-        {emptyOption && <Button label={emptyOption.title} variant="secondary" onPress={clearDate} />}
+        {emptyOption && (
+          <Button label={emptyOption.title} variant="secondary" onPress={clearDate} />
+        )}
       </Sheet>
     </>
   );

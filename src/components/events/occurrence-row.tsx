@@ -45,7 +45,12 @@ export function OccurrenceRow({ occurrence, date, showsDate }: OccurrenceRowProp
   );
   const time = describeOccurrenceTime(i18n, formatter, occurrence, { calendar, date });
   const captions = showsDate ? [formatter.joinDetails(startDates), time] : [time];
-  const labelParts = [title, ...captions, recurrence && t`repeats`, hasReminder && t`has a reminder`];
+  const labelParts = [
+    title,
+    ...captions,
+    recurrence && t`repeats`,
+    hasReminder && t`has a reminder`,
+  ];
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}

@@ -20,7 +20,8 @@ function countOverlaps(event, otherEvent) {
 /** Compares every pair of occurrences. Returns the conflicts in the order of `otherEvents`. */
 function findConflictsByBruteForce(event, otherEvents, context) {
   const [, firstDate] = [TODAY, resolveDateFields(event.start, event.calendar, 0)].sort();
-  const expandEvent = (series) => expandOccurrences([series], firstDate, addDays(firstDate, 399), context);
+  const expandEvent = (series) =>
+    expandOccurrences([series], firstDate, addDays(firstDate, 399), context);
   const isOverlapping = (first, second) =>
     (first.event.time.kind === 'allDay') === (second.event.time.kind === 'allDay') &&
     first.startWallMinute < second.endWallMinute &&
@@ -48,7 +49,10 @@ it.each([
 });
 
 it('finds an overnight event from the previous day', () => {
-  const nightShift = buildEvent({ start: parseIsoDate('2027-01-17'), time: buildFixedTime('22:00', 480) });
+  const nightShift = buildEvent({
+    start: parseIsoDate('2027-01-17'),
+    time: buildFixedTime('22:00', 480),
+  });
 
   expect(countOverlaps(buildEvent({ time: buildFixedTime('05:00', 30) }), nightShift)).toBe(1);
 });
@@ -57,11 +61,14 @@ it('ignores the stored version of an edited event', () => {
   expect(findConflicts(buildEvent(), [buildEvent()], TODAY, buildContext())).toEqual([]);
 });
 
-it.each(['2020-01-01', '2030-01-01'])('checks 400 days of a series that starts on %s', (startDate) => {
-  const event = buildSeries(startDate, { frequency: 'daily' });
+it.each(['2020-01-01', '2030-01-01'])(
+  'checks 400 days of a series that starts on %s',
+  (startDate) => {
+    const event = buildSeries(startDate, { frequency: 'daily' });
 
-  expect(countOverlaps(event, event)).toBe(400);
-});
+    expect(countOverlaps(event, event)).toBe(400);
+  },
+);
 
 it('ignores an overlap in the past', () => {
   const event = buildEvent({ start: parseIsoDate('2027-01-17') });
@@ -75,7 +82,10 @@ it.each([
   ['Oslo on a phone in Auckland', buildContext({ location: OSLO, timeZone: 'Pacific/Auckland' })],
 ])('agrees with a brute-force comparison in %s', (_name, context) => {
   const eventArbitrary = createEventArbitrary(createDateArbitrary('2027-01-05', 30));
-  const eventsArbitrary = fc.uniqueArray(eventArbitrary, { minLength: 2, selector: ({ id }) => id });
+  const eventsArbitrary = fc.uniqueArray(eventArbitrary, {
+    minLength: 2,
+    selector: ({ id }) => id,
+  });
   const indexByEvent = (conflicts) =>
     Object.fromEntries(conflicts.map((conflict) => [conflict.otherOccurrence.event.id, conflict]));
 

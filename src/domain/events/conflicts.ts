@@ -33,7 +33,9 @@ function canTimesOverlap(first: EventTime, second: EventTime): boolean {
     return (first.kind === 'allDay') === (second.kind === 'allDay');
   }
   const gapMinutes = getModulo(second.startMinuteOfDay - first.startMinuteOfDay, MINUTES_PER_DAY);
-  return gapMinutes < first.durationMinutes || MINUTES_PER_DAY - gapMinutes < second.durationMinutes;
+  return (
+    gapMinutes < first.durationMinutes || MINUTES_PER_DAY - gapMinutes < second.durationMinutes
+  );
 }
 
 /** Merges the two series in one pass: in each, the starts and the ends are both ascending. */

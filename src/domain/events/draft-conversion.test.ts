@@ -8,7 +8,12 @@ import { applyDraft, convertToDraft, convertToEvent } from './draft-conversion';
 import { createEmptyDraft } from './event-draft';
 
 function editEvent(event, changes) {
-  return applyDraft(event, { ...convertToDraft(event, 'hijri', 0), ...changes }, event.updatedAt, 0);
+  return applyDraft(
+    event,
+    { ...convertToDraft(event, 'hijri', 0), ...changes },
+    event.updatedAt,
+    0,
+  );
 }
 
 it('leaves an event unchanged when its draft is unchanged', () => {
@@ -32,7 +37,9 @@ it.each([
 });
 
 it('keeps day 31 of a series that starts in a shorter month', () => {
-  const event = editEvent(buildSeries('2027-02-31', { frequency: 'monthlyByDay' }), { title: 'Rent' });
+  const event = editEvent(buildSeries('2027-02-31', { frequency: 'monthlyByDay' }), {
+    title: 'Rent',
+  });
 
   expect(listDates(event, '2027-02-01', '2027-03-31')).toEqual(['2027-02-28', '2027-03-31']);
 });
@@ -44,11 +51,14 @@ describe('the deleted dates of a daily series', () => {
     { exceptions: ['2027-01-19', '2027-02-18'].map(parseIsoDate) },
   );
 
-  it.each([{ startMinuteOfDay: 0 }, { calendar: 'hijri' }])('stay deleted after the change %j', (changes) => {
-    const event = editEvent(dailyEvent, changes);
+  it.each([{ startMinuteOfDay: 0 }, { calendar: 'hijri' }])(
+    'stay deleted after the change %j',
+    (changes) => {
+      const event = editEvent(dailyEvent, changes);
 
-    expect(listDates(event, '2027-01-18', '2027-01-20')).toEqual(['2027-01-18', '2027-01-20']);
-  });
+      expect(listDates(event, '2027-01-18', '2027-01-20')).toEqual(['2027-01-18', '2027-01-20']);
+    },
+  );
 
   it('delete no other date of their month when the series becomes monthly', () => {
     const event = editEvent(dailyEvent, { pattern: { frequency: 'monthlyByDay' } });

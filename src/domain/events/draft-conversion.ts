@@ -56,7 +56,8 @@ export function convertToEvent(
 ): CalendarEvent {
   const { pattern, interval, untilDate } = draft;
   const calendar = dependsOnCalendar(pattern) ? draft.calendar : 'gregorian';
-  const getFields = (date: IsoDate): DateFields => getDateFields(date, calendar, hijriAdjustmentDays);
+  const getFields = (date: IsoDate): DateFields =>
+    getDateFields(date, calendar, hijriAdjustmentDays);
   const until = untilDate === null ? null : getFields(untilDate);
   return {
     ...metadata,

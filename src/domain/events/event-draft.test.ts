@@ -8,7 +8,11 @@ it.each([
   ['a title of 81 code points', { title: 'م'.repeat(81) }, ['longTitle']],
   ['notes of 20,001 characters', { notes: 'a'.repeat(20_001) }, ['longNotes']],
   ['a duration of 367 days', { isAllDay: true, endDayOffset: 366 }, ['longDuration']],
-  ['a series that ends on its first date', { pattern: { frequency: 'daily' }, untilDate: '2027-01-18' }, []],
+  [
+    'a series that ends on its first date',
+    { pattern: { frequency: 'daily' }, untilDate: '2027-01-18' },
+    [],
+  ],
   [
     'a series that ends before its first weekday',
     { pattern: { frequency: 'weekly', weekdays: [5], firstWeekday: 0 }, untilDate: '2027-01-21' },
@@ -23,7 +27,12 @@ it.each([
   ['the next day if it is before the start', 0, 180],
   ['the chosen end date', 2, 1620],
 ])('puts the end on %s', (_name, endDayOffset, expectedMinutes) => {
-  const time = getDraftTime({ ...DRAFT, startMinuteOfDay: 22 * 60, endMinuteOfDay: 60, endDayOffset });
+  const time = getDraftTime({
+    ...DRAFT,
+    startMinuteOfDay: 22 * 60,
+    endMinuteOfDay: 60,
+    endDayOffset,
+  });
 
   expect(time.durationMinutes).toBe(expectedMinutes);
 });

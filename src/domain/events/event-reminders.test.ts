@@ -24,17 +24,27 @@ it('counts back from 09:00 for an all-day event', () => {
 it('lists the reminders of a series up to the end', () => {
   const event = buildSeries('2020-01-01', { frequency: 'daily' }, { reminderMinutes: [0] });
 
-  expect(listInstants(event)).toEqual([new Date('2027-01-18T10:00+03:00'), new Date('2027-01-19T10:00+03:00')]);
+  expect(listInstants(event)).toEqual([
+    new Date('2027-01-18T10:00+03:00'),
+    new Date('2027-01-19T10:00+03:00'),
+  ]);
 });
 
 it('includes the reminders of occurrences after the end', () => {
   const event = buildSeries('2027-01-25', { frequency: 'daily' }, { reminderMinutes: [7 * 1440] });
 
-  expect(listInstants(event)).toEqual([new Date('2027-01-18T10:00+03:00'), new Date('2027-01-19T10:00+03:00')]);
+  expect(listInstants(event)).toEqual([
+    new Date('2027-01-18T10:00+03:00'),
+    new Date('2027-01-19T10:00+03:00'),
+  ]);
 });
 
 it('includes only the next reminder of a distant occurrence', () => {
-  const event = buildSeries('2026-06-01', { frequency: 'yearly', interval: 5 }, { reminderMinutes: [15, 1440] });
+  const event = buildSeries(
+    '2026-06-01',
+    { frequency: 'yearly', interval: 5 },
+    { reminderMinutes: [15, 1440] },
+  );
 
   expect(listInstants(event)).toEqual([new Date('2031-05-31T10:00+03:00')]);
 });
@@ -42,7 +52,9 @@ it('includes only the next reminder of a distant occurrence', () => {
 it('follows the phone’s zone when the saved city is elsewhere', () => {
   const context = buildContext({ timeZone: 'America/Toronto' });
 
-  expect(listInstants(buildEvent({ reminderMinutes: [15] }), context)).toEqual([new Date('2027-01-18T09:45-05:00')]);
+  expect(listInstants(buildEvent({ reminderMinutes: [15] }), context)).toEqual([
+    new Date('2027-01-18T09:45-05:00'),
+  ]);
 });
 
 it.each([
@@ -55,5 +67,7 @@ it.each([
     reminderMinutes: [minutesBefore],
   });
 
-  expect(listInstants(event, buildContext({ location: OSLO }))).toEqual([new Date(expectedInstant)]);
+  expect(listInstants(event, buildContext({ location: OSLO }))).toEqual([
+    new Date(expectedInstant),
+  ]);
 });

@@ -23,7 +23,11 @@ export interface EventReminder {
 }
 
 /** As in RFC 5545, whole days count on the wall clock and the rest is elapsed time. */
-export function getReminderInstant(occurrence: Occurrence, minutesBefore: number, timeZone: string): Date {
+export function getReminderInstant(
+  occurrence: Occurrence,
+  minutesBefore: number,
+  timeZone: string,
+): Date {
   const isAllDay = occurrence.event.time.kind === 'allDay';
   const start = occurrence.startWallMinute + (isAllDay ? ALL_DAY_REMINDER_MINUTE_OF_DAY : 0);
   const elapsedMinutes = minutesBefore % MINUTES_PER_DAY;

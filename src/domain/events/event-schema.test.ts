@@ -32,7 +32,7 @@ it.each([
 });
 
 it('rejects a weekly series with Hijri dates', () => {
-  expect(() => v.parse(eventSchema, { ...FAMILY_VISIT, recurrence: QURAN_CIRCLE.recurrence })).toThrow(
-    'calendar must be "gregorian" in a weekly series',
-  );
+  expect(() =>
+    v.parse(eventSchema, { ...FAMILY_VISIT, recurrence: QURAN_CIRCLE.recurrence }),
+  ).toThrow('calendar must be "gregorian" in a weekly series');
 });

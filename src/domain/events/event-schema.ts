@@ -4,7 +4,14 @@ import type { CalendarSystem } from '../calendar';
 import { createIntegerSchema } from '../math';
 import { PRAYER_TIME_NAMES } from '../prayer';
 import { RECORD_SCHEMA_ENTRIES } from '../records';
-import { type DateFields, isIsoDate, parseIsoDate, MINUTES_PER_DAY, MONTHS_PER_YEAR, WEEKDAYS } from '../time';
+import {
+  type DateFields,
+  isIsoDate,
+  MINUTES_PER_DAY,
+  MONTHS_PER_YEAR,
+  parseIsoDate,
+  WEEKDAYS,
+} from '../time';
 import {
   type CalendarEvent,
   MAX_EVENT_DAYS,

@@ -3,7 +3,12 @@ import fc from 'fast-check';
 import { OSLO, RIYADH } from '../../../dev/scenarios/locations';
 import { buildEvent, QURAN_CIRCLE, UMRAH_TRIP } from '../../../dev/scenarios/sample-events';
 import { createDateArbitrary, createEventArbitrary } from '../../../test/support/event-arbitraries';
-import { buildContext, buildFixedTime, buildSeries, formatWallMinute } from '../../../test/support/events';
+import {
+  buildContext,
+  buildFixedTime,
+  buildSeries,
+  formatWallMinute,
+} from '../../../test/support/events';
 import { createRange } from '../math';
 import { calculatePrayerDay, getDefaultPrayerSettings } from '../prayer';
 import { addDays, parseIsoDate } from '../time';
@@ -42,14 +47,20 @@ it('orders a day by start, with all-day events first', () => {
 });
 
 it('keeps a weekly 07:00 at 07:00 across daylight saving', () => {
-  const event = buildSeries('2027-03-22', QURAN_CIRCLE.recurrence, { time: buildFixedTime('07:00', 60) });
+  const event = buildSeries('2027-03-22', QURAN_CIRCLE.recurrence, {
+    time: buildFixedTime('07:00', 60),
+  });
 
-  const occurrences = expandOccurrences([event], '2027-03-22', '2027-03-29', buildContext({ location: OSLO }));
+  const occurrences = expandOccurrences(
+    [event],
+    '2027-03-22',
+    '2027-03-29',
+    buildContext({ location: OSLO }),
+  );
 
-  expect(occurrences.map(({ startWallMinute }) => getWallInstant(startWallMinute, OSLO.timeZone))).toEqual([
-    new Date('2027-03-22T07:00+01:00'),
-    new Date('2027-03-29T07:00+02:00'),
-  ]);
+  expect(
+    occurrences.map(({ startWallMinute }) => getWallInstant(startWallMinute, OSLO.timeZone)),
+  ).toEqual([new Date('2027-03-22T07:00+01:00'), new Date('2027-03-29T07:00+02:00')]);
 });
 
 describe('a prayer-relative event', () => {
@@ -58,18 +69,30 @@ describe('a prayer-relative event', () => {
     ['in summer', RIYADH, 'Asia/Riyadh', '2027-06-21', 'asr', 20],
     ['in another phone zone', RIYADH, 'America/Toronto', '2027-01-18', 'fajr', -30],
     ['across a clock change', OSLO, 'Europe/Oslo', '2027-03-28', 'fajr', -180],
-  ])('starts at its offset from the prayer %s', (_name, location, timeZone, date, prayer, offsetMinutes) => {
-    const time = { kind: 'prayer', prayer, offsetMinutes, durationMinutes: 30 };
-    const event = buildEvent({ start: parseIsoDate(date), time });
-    const prayerDay = calculatePrayerDay(date, location, getDefaultPrayerSettings(location.countryCode));
-    const expectedStart = new Date(prayerDay[prayer].getTime() + offsetMinutes * 60_000)
-      .toLocaleString('sv-SE', { timeZone })
-      .replace(' ', 'T');
+  ])(
+    'starts at its offset from the prayer %s',
+    (_name, location, timeZone, date, prayer, offsetMinutes) => {
+      const time = { kind: 'prayer', prayer, offsetMinutes, durationMinutes: 30 };
+      const event = buildEvent({ start: parseIsoDate(date), time });
+      const prayerDay = calculatePrayerDay(
+        date,
+        location,
+        getDefaultPrayerSettings(location.countryCode),
+      );
+      const expectedStart = new Date(prayerDay[prayer].getTime() + offsetMinutes * 60_000)
+        .toLocaleString('sv-SE', { timeZone })
+        .replace(' ', 'T');
 
-    const [occurrence] = expandOccurrences([event], '2027-01-01', '2027-12-31', buildContext({ location, timeZone }));
+      const [occurrence] = expandOccurrences(
+        [event],
+        '2027-01-01',
+        '2027-12-31',
+        buildContext({ location, timeZone }),
+      );
 
-    expect(`${formatWallMinute(occurrence.startWallMinute)}:00`).toBe(expectedStart);
-  });
+      expect(`${formatWallMinute(occurrence.startWallMinute)}:00`).toBe(expectedStart);
+    },
+  );
 
   it('is listed on the phone’s date when that precedes the prayer’s date', () => {
     const event = buildEvent({ time: { ...QURAN_CIRCLE.time, prayer: 'fajr' } });
@@ -87,9 +110,13 @@ it('marks exactly the dates whose day list is not empty', () => {
 
   fc.assert(
     fc.property(fc.array(eventArbitrary, { maxLength: 4 }), (events) => {
-      const expectedDates = monthDates.filter((date) => expandOccurrences(events, date, date, context).length > 0);
+      const expectedDates = monthDates.filter(
+        (date) => expandOccurrences(events, date, date, context).length > 0,
+      );
 
-      expect(findEventDates(events, '2027-02-01', '2027-02-28', context)).toEqual(new Set(expectedDates));
+      expect(findEventDates(events, '2027-02-01', '2027-02-28', context)).toEqual(
+        new Set(expectedDates),
+      );
     }),
   );
 });

@@ -58,7 +58,9 @@ export function listOccurrences(
   range: DayRange,
   context: ExpansionContext,
 ): Occurrence[] {
-  return listCoveringDays(event, range, context).map((day) => createOccurrence(event, day, context));
+  return listCoveringDays(event, range, context).map((day) =>
+    createOccurrence(event, day, context),
+  );
 }
 
 /** Returns each occurrence that covers a date from `firstDate` to `lastDate`, ordered by start. */

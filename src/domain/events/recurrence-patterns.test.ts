@@ -18,15 +18,27 @@ it.each([
 });
 
 it('keeps "last" when the date moves within the last week', () => {
-  expect(movePattern(LAST_MONDAY, buildAnchor('2027-01-26'))).toMatchObject({ ordinal: -1, weekday: 2 });
+  expect(movePattern(LAST_MONDAY, buildAnchor('2027-01-26'))).toMatchObject({
+    ordinal: -1,
+    weekday: 2,
+  });
 });
 
 it.each([
   [[1], [3]],
-  [[1, 4], [1, 4, 3]],
-  [[1, 3], [1, 3]],
+  [
+    [1, 4],
+    [1, 4, 3],
+  ],
+  [
+    [1, 3],
+    [1, 3],
+  ],
 ])('moves the weekdays %j to %j for a Wednesday', (weekdays, expectedWeekdays) => {
-  const pattern = movePattern({ frequency: 'weekly', weekdays, firstWeekday: 0 }, buildAnchor('2027-01-20'));
+  const pattern = movePattern(
+    { frequency: 'weekly', weekdays, firstWeekday: 0 },
+    buildAnchor('2027-01-20'),
+  );
 
   expect(pattern.weekdays).toEqual(expectedWeekdays);
 });

@@ -1,4 +1,9 @@
-import { buildEvent, FAMILY_VISIT, QURAN_CIRCLE, UMRAH_TRIP } from '../../../dev/scenarios/sample-events';
+import {
+  buildEvent,
+  FAMILY_VISIT,
+  QURAN_CIRCLE,
+  UMRAH_TRIP,
+} from '../../../dev/scenarios/sample-events';
 import { buildContext, buildSeries } from '../../../test/support/events';
 import { parseIsoDate } from '../time';
 import { searchEvents } from './search-events';
@@ -26,11 +31,19 @@ it('lists upcoming events soonest first, then past events latest first', () => {
     buildEvent({ id: date, start: parseIsoDate(date) }),
   );
 
-  expect(searchDates(events, 'dentist')).toEqual(['2027-06-01', '2028-01-01', '2027-01-01', '2026-01-01']);
+  expect(searchDates(events, 'dentist')).toEqual([
+    '2027-06-01',
+    '2028-01-01',
+    '2027-01-01',
+    '2026-01-01',
+  ]);
 });
 
 it('gives the last occurrence of a series that has ended', () => {
-  const event = buildSeries('2026-01-05', { frequency: 'monthlyByDay', until: parseIsoDate('2026-03-31') });
+  const event = buildSeries('2026-01-05', {
+    frequency: 'monthlyByDay',
+    until: parseIsoDate('2026-03-31'),
+  });
 
   expect(searchDates([event], 'dentist')).toEqual(['2026-03-05']);
 });

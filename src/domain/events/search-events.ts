@@ -1,8 +1,8 @@
 import { normalizeSearchText } from '../text';
 import { convertToEpochDay, type IsoDate } from '../time';
 import type { CalendarEvent } from './event';
-import { findNearestOccurrence } from './find-occurrences';
 import type { ExpansionContext } from './expansion-context';
+import { findNearestOccurrence } from './find-occurrences';
 import { compareOccurrences, getLastCoveredDay, type Occurrence } from './occurrence';
 
 // An edit replaces the event object, so an entry never becomes stale.

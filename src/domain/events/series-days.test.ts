@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
 import { createOracleRule } from '../../../test/oracles/rrule';
-import { createDateArbitrary, createSeriesDraftArbitrary } from '../../../test/support/event-arbitraries';
+import {
+  createDateArbitrary,
+  createSeriesDraftArbitrary,
+} from '../../../test/support/event-arbitraries';
 import { buildSeries, listDates } from '../../../test/support/events';
 import { addDays, parseIsoDate } from '../time';
 import { convertToEvent } from './draft-conversion';
@@ -30,7 +33,11 @@ describe('a day that the month lacks', () => {
   it('is the last day of a 29-day Hijri month', () => {
     const event = buildSeries('1448-08-30', { frequency: 'monthlyByDay' }, HIJRI);
 
-    expect(listDates(event, '2027-01-01', '2027-04-30')).toEqual(['2027-02-07', '2027-03-08', '2027-04-07']);
+    expect(listDates(event, '2027-01-01', '2027-04-30')).toEqual([
+      '2027-02-07',
+      '2027-03-08',
+      '2027-04-07',
+    ]);
   });
 });
 
@@ -39,13 +46,21 @@ it.each([
   [1, ['1997-08-05', '1997-08-10', '1997-08-19', '1997-08-24']],
   [0, ['1997-08-05', '1997-08-17', '1997-08-19', '1997-08-31']],
 ])('counts an interval in weeks that start on weekday %i', (firstWeekday, expectedDates) => {
-  const event = buildSeries('1997-08-05', { frequency: 'weekly', weekdays: [2, 0], firstWeekday, interval: 2 });
+  const event = buildSeries('1997-08-05', {
+    frequency: 'weekly',
+    weekdays: [2, 0],
+    firstWeekday,
+    interval: 2,
+  });
 
   expect(listDates(event, '1997-08-01', '1997-08-31')).toEqual(expectedDates);
 });
 
 it('includes the end date', () => {
-  const event = buildSeries('2027-01-18', { frequency: 'daily', until: parseIsoDate('2027-01-19') });
+  const event = buildSeries('2027-01-18', {
+    frequency: 'daily',
+    until: parseIsoDate('2027-01-19'),
+  });
 
   expect(listDates(event, '2027-01-01', '2027-01-31')).toEqual(['2027-01-18', '2027-01-19']);
 });
@@ -62,7 +77,11 @@ describe('after a change of the Hijri adjustment', () => {
   });
 
   it('keeps a clamped occurrence deleted', () => {
-    const event = buildSeries('1448-08-30', { frequency: 'monthlyByDay' }, { ...HIJRI, exceptions: [parseIsoDate('1448-09-29')] });
+    const event = buildSeries(
+      '1448-08-30',
+      { frequency: 'monthlyByDay' },
+      { ...HIJRI, exceptions: [parseIsoDate('1448-09-29')] },
+    );
 
     expect(listDates(event, '2027-01-01', '2027-04-30', 1)).toEqual(['2027-02-06', '2027-04-06']);
   });

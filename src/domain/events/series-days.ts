@@ -90,7 +90,11 @@ export function getMonthRange(
 }
 
 /** Returns the nth weekday of `month` if `pattern` names one, and otherwise the clamped `dayOfMonth`. */
-export function findDayInMonth(pattern: RecurrencePattern | null, dayOfMonth: number, month: DayRange): number {
+export function findDayInMonth(
+  pattern: RecurrencePattern | null,
+  dayOfMonth: number,
+  month: DayRange,
+): number {
   if (pattern?.frequency !== 'monthlyByWeekday') {
     return Math.min(month.firstDay + dayOfMonth - 1, month.lastDay);
   }
@@ -136,7 +140,11 @@ export function getSeriesRange(
   hijriAdjustmentDays: number,
 ): DayRange {
   const end = recurrence === null ? start : recurrence.until;
-  const month = getMonthRange(getMonthIndex(start.year, start.month), calendar, hijriAdjustmentDays);
+  const month = getMonthRange(
+    getMonthIndex(start.year, start.month),
+    calendar,
+    hijriAdjustmentDays,
+  );
   return {
     firstDay: findDayInMonth(recurrence, start.day, month),
     lastDay: end === null ? Infinity : resolveEpochDay(end, calendar, hijriAdjustmentDays),

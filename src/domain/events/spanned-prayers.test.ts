@@ -8,7 +8,11 @@ it.each([
   ['an afternoon', buildFixedTime('14:00', 240), ['asr', 'maghrib']],
   ['a night', buildFixedTime('22:00', 480), ['fajr']],
   ['an event of a day or more', buildFixedTime('10:00', 1440), []],
-  ['a prayer-relative event', { kind: 'prayer', prayer: 'asr', offsetMinutes: -10, durationMinutes: 60 }, []],
+  [
+    'a prayer-relative event',
+    { kind: 'prayer', prayer: 'asr', offsetMinutes: -10, durationMinutes: 60 },
+    [],
+  ],
 ])('lists the prayers to note for %s', (_name, time, expectedNames) => {
   const context = buildContext();
   const occurrence = findOccurrence(buildEvent({ time }), '2027-01-18', context);

@@ -1,2 +1,2 @@
-export * from './record-schema';
 export * from './merge-records';
+export * from './record-schema';

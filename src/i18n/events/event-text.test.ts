@@ -9,14 +9,22 @@ import { describeLeadTime, describeOccurrenceTime, describeRecurrence } from '.'
 function createLocalization(language = 'en') {
   const i18n = setupI18n();
   activateLanguage(i18n, language);
-  const settings = { language, digits: 'automatic', timeFormat: '12h', prayer: { hijriAdjustmentDays: 0 } };
+  const settings = {
+    language,
+    digits: 'automatic',
+    timeFormat: '12h',
+    prayer: { hijriAdjustmentDays: 0 },
+  };
   return [i18n, createFormatter(i18n, settings)];
 }
 
 function describeEventTime(event, date) {
   const occurrence = findNearestOccurrence(event, '2027-01-18', buildContext());
   const options = { calendar: 'gregorian', date };
-  return describeOccurrenceTime(...createLocalization(), occurrence, options).replaceAll('\u00A0', ' ');
+  return describeOccurrenceTime(...createLocalization(), occurrence, options).replaceAll(
+    '\u00A0',
+    ' ',
+  );
 }
 
 it.each([
@@ -26,11 +34,14 @@ it.each([
   ['22:00', 180, '2027-01-19', 'Until 1:00 AM'],
   ['10:00', 2940, '2027-01-18', '10:00 AM until 20 January, 11:00 AM'],
   ['10:00', 2940, '2027-01-19', 'Until 20 January, 11:00 AM'],
-])('describes %s for %i minutes under %s as "%s"', (clockTime, durationMinutes, date, expectedText) => {
-  const event = buildEvent({ time: buildFixedTime(clockTime, durationMinutes) });
+])(
+  'describes %s for %i minutes under %s as "%s"',
+  (clockTime, durationMinutes, date, expectedText) => {
+    const event = buildEvent({ time: buildFixedTime(clockTime, durationMinutes) });
 
-  expect(describeEventTime(event, date)).toBe(expectedText);
-});
+    expect(describeEventTime(event, date)).toBe(expectedText);
+  },
+);
 
 it('names Friday’s Dhuhr as Jumu’ah', () => {
   const time = { ...QURAN_CIRCLE.time, prayer: 'dhuhr', offsetMinutes: -60 };
@@ -40,7 +51,11 @@ it('names Friday’s Dhuhr as Jumu’ah', () => {
 });
 
 it.each([
-  ['en', 'Every 2 weeks · Sat, Sun, Mon', { frequency: 'weekly', weekdays: [1, 0, 6], firstWeekday: 6, interval: 2 }],
+  [
+    'en',
+    'Every 2 weeks · Sat, Sun, Mon',
+    { frequency: 'weekly', weekdays: [1, 0, 6], firstWeekday: 6, interval: 2 },
+  ],
   ['en', 'Every 3 months · Day 18 of the month', { frequency: 'monthlyByDay', interval: 3 }],
   ['en', 'Every year · 18 January', { frequency: 'yearly' }],
   ['ar', 'كل يومين', { frequency: 'daily', interval: 2 }],

@@ -1,4 +1,4 @@
+export * from './conflict-text';
 export * from './event-times';
 export * from './recurrence-text';
 export * from './reminder-text';
-export * from './conflict-text';

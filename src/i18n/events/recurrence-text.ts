@@ -31,7 +31,9 @@ export function describeInterval(
       return i18n.t(msg`${plural(interval, { one: 'Every week', other: `Every ${count} weeks` })}`);
     case 'monthlyByDay':
     case 'monthlyByWeekday':
-      return i18n.t(msg`${plural(interval, { one: 'Every month', other: `Every ${count} months` })}`);
+      return i18n.t(
+        msg`${plural(interval, { one: 'Every month', other: `Every ${count} months` })}`,
+      );
     case 'yearly':
       return i18n.t(msg`${plural(interval, { one: 'Every year', other: `Every ${count} years` })}`);
   }

@@ -12,7 +12,9 @@ function formatLeadTime(i18n: I18n, formatter: Formatter, minutesBefore: number)
   const weekCount = dayCount / DAYS_PER_WEEK;
   if (Number.isInteger(weekCount)) {
     const weekText = formatter.formatNumber(weekCount);
-    return i18n.t(msg`${plural(weekCount, { one: `${weekText} week`, other: `${weekText} weeks` })}`);
+    return i18n.t(
+      msg`${plural(weekCount, { one: `${weekText} week`, other: `${weekText} weeks` })}`,
+    );
   }
   if (Number.isInteger(dayCount)) {
     const dayText = formatter.formatNumber(dayCount);

@@ -2,10 +2,17 @@ import { FAMILY_VISIT, UMRAH_TRIP } from '../../../dev/scenarios/sample-events';
 import { startRuntime, startScenarioRuntime } from '../../../test/support/runtime';
 import { createRange } from '../../domain/math';
 
-const SINGLE_VISIT = { ...FAMILY_VISIT, start: { year: 1448, month: 8, day: 20 }, recurrence: null };
+const SINGLE_VISIT = {
+  ...FAMILY_VISIT,
+  start: { year: 1448, month: 8, day: 20 },
+  recurrence: null,
+};
 
 function startWithEvents(events, settings) {
-  return startScenarioRuntime({ settings, seedStores: ({ organizer }) => organizer.saveChanges({ events }) });
+  return startScenarioRuntime({
+    settings,
+    seedStores: ({ organizer }) => organizer.saveChanges({ events }),
+  });
 }
 
 async function listReminderBodies(runtime) {
@@ -44,7 +51,11 @@ it('cancels the reminders of a deleted event', async () => {
 });
 
 it('schedules the reminder of an event on the last page of a large database', async () => {
-  const otherEvents = createRange(600).map((index) => ({ ...UMRAH_TRIP, id: `a${index}`, reminderMinutes: [] }));
+  const otherEvents = createRange(600).map((index) => ({
+    ...UMRAH_TRIP,
+    id: `a${index}`,
+    reminderMinutes: [],
+  }));
 
   expect(await listReminderBodies(startWithEvents([...otherEvents, UMRAH_TRIP]))).toHaveLength(1);
 });

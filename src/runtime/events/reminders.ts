@@ -24,7 +24,10 @@ export function createEventReminderSource({ stores, i18n }: RuntimeContext): Rem
         instant,
         getContent: () => ({
           title: occurrence.event.title,
-          body: describeEventReminder(i18n, formatter, reminder, { calendar: settings.primaryCalendar, timeZone: context.timeZone }),
+          body: describeEventReminder(i18n, formatter, reminder, {
+            calendar: settings.primaryCalendar,
+            timeZone: context.timeZone,
+          }),
           path: getOccurrencePath(occurrence),
         }),
       };

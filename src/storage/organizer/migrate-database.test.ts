@@ -26,7 +26,9 @@ it('applies only the pending migrations', () => {
 });
 
 it('rolls back every pending migration if one fails', () => {
-  expect(() => migrateDatabase(database, [FIRST_MIGRATION, SECOND_MIGRATION, ['INVALID']])).toThrow('INVALID');
+  expect(() => migrateDatabase(database, [FIRST_MIGRATION, SECOND_MIGRATION, ['INVALID']])).toThrow(
+    'INVALID',
+  );
   expect(readNotes()).toEqual(['first']);
 });
 
@@ -37,5 +39,7 @@ it('refuses the database of a newer app version', () => {
 it('bundles the statements of the generated SQL files', () => {
   const files = readMigrationFiles({ migrationsFolder: `${__dirname}/migrations` });
 
-  expect(bundledMigrations).toEqual(files.map((file) => file.sql.map((statement) => statement.trim())));
+  expect(bundledMigrations).toEqual(
+    files.map((file) => file.sql.map((statement) => statement.trim())),
+  );
 });

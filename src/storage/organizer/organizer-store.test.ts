@@ -6,7 +6,14 @@ import { FakeLogger } from '../../../dev/stand-ins/fake-logger';
 import { createRange } from '../../domain/math';
 import { createOrganizerStore } from './organizer-store';
 
-const TASK = { id: 'passport', title: 'تجديد الجواز 🛂', dueDate: null, isDone: true, createdAt: 1, updatedAt: 2 };
+const TASK = {
+  id: 'passport',
+  title: 'تجديد الجواز 🛂',
+  dueDate: null,
+  isDone: true,
+  createdAt: 1,
+  updatedAt: 2,
+};
 const SERIES = { ...FAMILY_VISIT, exceptions: [{ year: 1448, month: 9, day: 10 }] };
 const MANY_EVENTS = createRange(600).map((index) => ({ ...SERIES, id: String(1000 + index) }));
 

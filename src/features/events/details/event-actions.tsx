@@ -7,12 +7,12 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { type ReactNode, useState } from 'react';
 
 import { CardPair } from '../../../components';
+import { useSheetState } from '../../../components/events';
 import type { EditScope, Occurrence } from '../../../domain/events';
 import { useFormatter } from '../../../i18n';
 import { describeRecurrence } from '../../../i18n/events';
 import { useSetting } from '../../../storage';
 import { Button, ContentColumn, LinkRow, RowGroup, Sheet, useBottomPadding } from '../../../ui';
-import { useSheetState } from '../../../components/events';
 
 type EventAction = 'edit' | 'delete';
 
@@ -22,7 +22,10 @@ interface EventActionsProps {
 }
 
 /** The Edit and Delete buttons. For a series, each first asks for its scope. */
-export function EventActions({ occurrence: { event, date }, onDelete }: EventActionsProps): ReactNode {
+export function EventActions({
+  occurrence: { event, date },
+  onDelete,
+}: EventActionsProps): ReactNode {
   const { i18n, t } = useLingui();
   const formatter = useFormatter();
   const calendar = useSetting('primaryCalendar');

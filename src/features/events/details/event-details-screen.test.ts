@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEvent, FAMILY_VISIT } from '../../../../dev/scenarios/sample-events';
-import { enterTitle, getStoredEvents, renderWithEvents, waitUntilSheetCloses } from '../../../../test/support/event-editor';
+import {
+  enterTitle,
+  getStoredEvents,
+  renderWithEvents,
+  waitUntilSheetCloses,
+} from '../../../../test/support/event-editor';
 import { pressButton } from '../../../../test/support/render-app';
 
 async function renameFamilyVisit(scopeName) {

@@ -11,6 +11,7 @@ import { useFormatter } from '../../../i18n';
 import { describeLeadTime, describeRecurrence } from '../../../i18n/events';
 import { usePhoneTimeZone, useSetting } from '../../../storage';
 import { Card, Row, RowGroup, Text } from '../../../ui';
+import { DeliveryBanner } from '../../alerts';
 import { GroupPanel } from '../group-panel';
 import { NextDates } from '../next-dates';
 
@@ -31,7 +32,12 @@ export function EventProperties({ occurrence }: EventPropertiesProps): ReactNode
         </Card>
       )}
       {recurrence && <RecurrenceGroup occurrence={occurrence} />}
-      {reminderMinutes.length > 0 && <ReminderGroup occurrence={occurrence} />}
+      {reminderMinutes.length > 0 && (
+        <>
+          <ReminderGroup occurrence={occurrence} />
+          <DeliveryBanner />
+        </>
+      )}
     </>
   );
 }
@@ -76,7 +82,10 @@ function ReminderGroup({ occurrence }: EventPropertiesProps): ReactNode {
           title={describeLeadTime(i18n, formatter, minutesBefore, time.kind === 'allDay')}
         >
           <Text color="textSecondary">
-            {formatter.formatTime(getReminderInstant(occurrence, minutesBefore, timeZone), timeZone)}
+            {formatter.formatTime(
+              getReminderInstant(occurrence, minutesBefore, timeZone),
+              timeZone,
+            )}
           </Text>
         </Row>
       ))}

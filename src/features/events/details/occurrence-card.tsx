@@ -41,7 +41,10 @@ export function OccurrenceCard({ occurrence }: { occurrence: Occurrence }): Reac
         </View>
       </View>
       <View style={styles.row}>
-        <Icon glyph={time.kind === 'prayer' ? PRAYER_ICONS[time.prayer] : ClockIcon} color="accent" />
+        <Icon
+          glyph={time.kind === 'prayer' ? PRAYER_ICONS[time.prayer] : ClockIcon}
+          color="accent"
+        />
         <Text variant="bodyLarge" font="medium" style={styles.text}>
           {time.kind === 'allDay'
             ? t`All day`

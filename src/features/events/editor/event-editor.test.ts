@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEvent, QURAN_CIRCLE } from '../../../../dev/scenarios/sample-events';
-import { enterTitle, openNewEvent, renderWithEvents, saveEvent, selectDate, selectOptions } from '../../../../test/support/event-editor';
+import {
+  enterTitle,
+  openNewEvent,
+  renderWithEvents,
+  saveEvent,
+  selectDate,
+  selectOptions,
+} from '../../../../test/support/event-editor';
 import { buildFixedTime } from '../../../../test/support/events';
 import { pressButton, pressControl } from '../../../../test/support/render-app';
 

@@ -3,6 +3,7 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { DiscardSheet, useSheetState } from '../../../components/events';
 import type { Conflict, DraftError, EditTarget, EventDraft } from '../../../domain/events';
 import {
   Banner,
@@ -14,9 +15,7 @@ import {
   TextField,
   useBottomPadding,
 } from '../../../ui';
-import { useSheetState } from '../../../components/events';
 import { ConflictSheet } from './conflicts/conflict-sheet';
-import { DiscardSheet } from '../../../components/events';
 import { RecurrenceSection } from './recurrence/recurrence-section';
 import { ReminderSection } from './reminders/reminder-section';
 import { ScheduleSection } from './schedule/schedule-section';
@@ -66,7 +65,13 @@ export function EventEditor({ initialDraft, target }: EventEditorProps): ReactNo
   return (
     <Screen>
       <ScreenHeader title={target ? t`Edit event` : t`New event`} isModal>
-        <Button label={t`Save`} isCompact isBusy={isLoading} onPress={submitForm} testID="save-event" />
+        <Button
+          label={t`Save`}
+          isCompact
+          isBusy={isLoading}
+          onPress={submitForm}
+          testID="save-event"
+        />
       </ScreenHeader>
       {hasFailed && (
         <ContentColumn role="alert">

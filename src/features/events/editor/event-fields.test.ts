@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FAMILY_VISIT } from '../../../../dev/scenarios/sample-events';
-import { addReminder, openNewEvent, renderWithEvents, saveEvent, selectDate, selectOptions } from '../../../../test/support/event-editor';
+import {
+  addReminder,
+  openNewEvent,
+  renderWithEvents,
+  saveEvent,
+  selectDate,
+  selectOptions,
+} from '../../../../test/support/event-editor';
 import { buildFixedTime } from '../../../../test/support/events';
 import { pressButton, pressControl } from '../../../../test/support/render-app';
 
@@ -120,6 +127,18 @@ describe('the reminders', () => {
     expect(screen.queryByRole('button', { name: 'Add a reminder' })).toBeNull();
   });
 
+  it('warns that a reminder cannot arrive while notifications are blocked', async () => {
+    await openNewEvent({
+      configureServices: ({ notifications }) => {
+        notifications.permission = 'blocked';
+      },
+    });
+
+    await addReminder('At the start');
+
+    expect(screen.getByText('Alerts are blocked')).toBeVisible();
+  });
+
   it('removes a reminder', async () => {
     const runtime = await openFamilyVisit();
 
@@ -139,4 +158,3 @@ describe('the reminders', () => {
     expect((await saveEvent(runtime)).reminderMinutes).toEqual([15, 180, 1440]);
   });
 });
-

@@ -19,6 +19,9 @@ export function NewEventScreen(): ReactNode {
   }
   const currentMinuteOfDay = date === today ? getLocalMinuteOfDay(now, timeZone) : null;
   return (
-    <EventEditor initialDraft={createEmptyDraft(date, calendar, currentMinuteOfDay)} target={null} />
+    <EventEditor
+      initialDraft={createEmptyDraft(date, calendar, currentMinuteOfDay)}
+      target={null}
+    />
   );
 }

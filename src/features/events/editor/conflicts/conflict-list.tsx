@@ -16,7 +16,10 @@ export function ConflictList({ conflicts }: { conflicts: Conflict[] }): ReactNod
   const hiddenCount = conflicts.length - MAX_ROW_COUNT;
   const countText = formatter.formatNumber(hiddenCount);
   return (
-    <Section title={t`Also overlaps`} footnote={hiddenCount > 0 ? t`And ${countText} more` : undefined}>
+    <Section
+      title={t`Also overlaps`}
+      footnote={hiddenCount > 0 ? t`And ${countText} more` : undefined}
+    >
       <RowGroup>
         {conflicts.slice(0, MAX_ROW_COUNT).map((conflict) => {
           const { otherOccurrence } = conflict;

@@ -2,7 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
-import { type Conflict, getOverlapStart, getWallMinuteOfDay, type Occurrence } from '../../../../domain/events';
+import {
+  type Conflict,
+  getOverlapStart,
+  getWallMinuteOfDay,
+  type Occurrence,
+} from '../../../../domain/events';
 import { clampNumber, createRange } from '../../../../domain/math';
 import { MINUTES_PER_HOUR } from '../../../../domain/time';
 import { useFormatter } from '../../../../i18n';
@@ -38,7 +43,9 @@ export function ConflictTimeline({ conflict }: { conflict: Conflict }): ReactNod
   const { firstWallMinute, hourCount } = getHourRange(conflict);
 
   function getOffset(wallMinute: number): number {
-    return clampNumber((wallMinute - firstWallMinute) / MINUTES_PER_HOUR, 0, hourCount) * hourHeight;
+    return (
+      clampNumber((wallMinute - firstWallMinute) / MINUTES_PER_HOUR, 0, hourCount) * hourHeight
+    );
   }
 
   function getPlacement({ startWallMinute, endWallMinute }: Occurrence): ViewStyle {
@@ -52,7 +59,12 @@ export function ConflictTimeline({ conflict }: { conflict: Conflict }): ReactNod
         {hasScale &&
           createRange(hourCount + 1).map((index) => (
             <View key={index} aria-hidden style={[styles.hour, { top: index * hourHeight }]}>
-              <Text variant="micro" color="textSecondary" maxFontSizeMultiplier={1} style={styles.label}>
+              <Text
+                variant="micro"
+                color="textSecondary"
+                maxFontSizeMultiplier={1}
+                style={styles.label}
+              >
                 {formatMinuteOfDay(getWallMinuteOfDay(firstWallMinute + index * MINUTES_PER_HOUR))}
               </Text>
               <View style={styles.line} />
@@ -64,8 +76,16 @@ export function ConflictTimeline({ conflict }: { conflict: Conflict }): ReactNod
             hasScale && { minHeight: hourCount * hourHeight, paddingStart: LABEL_WIDTH },
           ]}
         >
-          <OccurrenceBlock occurrence={otherOccurrence} tone="accent" placement={getPlacement(otherOccurrence)} />
-          <OccurrenceBlock occurrence={occurrence} tone="primary" placement={getPlacement(occurrence)} />
+          <OccurrenceBlock
+            occurrence={otherOccurrence}
+            tone="accent"
+            placement={getPlacement(otherOccurrence)}
+          />
+          <OccurrenceBlock
+            occurrence={occurrence}
+            tone="primary"
+            placement={getPlacement(occurrence)}
+          />
         </View>
       </View>
     </View>
@@ -115,5 +135,11 @@ const useStyles = createStylesHook((colors) => ({
   label: { width: LABEL_WIDTH - SPACING.xs },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
   blocks: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
-  block: { flex: 1, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderWidth: 1, borderRadius: SPACING.md },
+  block: {
+    flex: 1,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: SPACING.md,
+  },
 }));

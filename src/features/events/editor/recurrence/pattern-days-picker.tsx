@@ -3,7 +3,11 @@ import type { ReactNode } from 'react';
 
 import { useFirstWeekday } from '../../../../components';
 import { listWeekdays } from '../../../../domain/calendar';
-import { LAST_ORDINAL, type RecurrencePattern, type WeekdayOrdinal } from '../../../../domain/events';
+import {
+  LAST_ORDINAL,
+  type RecurrencePattern,
+  type WeekdayOrdinal,
+} from '../../../../domain/events';
 import { DAYS_PER_WEEK, type Weekday } from '../../../../domain/time';
 import { useFormatter } from '../../../../i18n';
 import { OptionGrid } from '../option-grid';

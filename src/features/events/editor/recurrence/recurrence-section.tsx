@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CalendarSwitch, useToday } from '../../../../components';
+import { DateRow, useSheetState } from '../../../../components/events';
 import { dependsOnCalendar } from '../../../../domain/events';
 import { useFormatter } from '../../../../i18n';
 import { describeRecurrence } from '../../../../i18n/events';
@@ -12,8 +13,6 @@ import { usePhoneTimeZone } from '../../../../storage';
 import { FieldError, LinkRow, RowGroup } from '../../../../ui';
 import { GroupPanel } from '../../group-panel';
 import { NextDates } from '../../next-dates';
-import { useSheetState } from '../../../../components/events';
-import { DateRow } from '../../../../components/events';
 import { PickerSheet } from '../picker-sheet';
 import type { FormSectionProps } from '../use-event-form';
 import { RecurrencePicker } from './recurrence-picker';
@@ -29,7 +28,13 @@ export function RecurrenceSection({ form }: FormSectionProps): ReactNode {
   return (
     <View>
       <RowGroup>
-        <LinkRow icon={RepeatIcon} title={t`Repeat`} value={summary} onPress={openSheet} testID="repeat" />
+        <LinkRow
+          icon={RepeatIcon}
+          title={t`Repeat`}
+          value={summary}
+          onPress={openSheet}
+          testID="repeat"
+        />
         {draft.pattern && (
           <GroupPanel>
             {dependsOnCalendar(draft.pattern) && (
@@ -47,7 +52,10 @@ export function RecurrenceSection({ form }: FormSectionProps): ReactNode {
             title={t`Repeat until`}
             date={draft.untilDate}
             minimumDate={startDate}
-            emptyOption={{ title: t`No end date`, onSelect: () => updateDraft({ untilDate: null }) }}
+            emptyOption={{
+              title: t`No end date`,
+              onSelect: () => updateDraft({ untilDate: null }),
+            }}
             onSelect={(untilDate) => updateDraft({ untilDate })}
             testID="until-date"
           />

@@ -42,7 +42,12 @@ interface ReminderPickerProps extends CustomReminderPickerProps {
   onDeselect: (minutesBefore: number) => void;
 }
 
-export function ReminderPicker({ isAllDay, selectedMinutes, onSelect, onDeselect }: ReminderPickerProps): ReactNode {
+export function ReminderPicker({
+  isAllDay,
+  selectedMinutes,
+  onSelect,
+  onDeselect,
+}: ReminderPickerProps): ReactNode {
   const { i18n, t } = useLingui();
   const formatter = useFormatter();
   const [isCustom, setIsCustom] = useState(false);
@@ -60,7 +65,9 @@ export function ReminderPicker({ isAllDay, selectedMinutes, onSelect, onDeselect
         columnCount={2}
         isMultiple
         selectedValues={selectedMinutes}
-        onSelect={(value) => (selectedMinutes.includes(value) ? onDeselect(value) : onSelect(value))}
+        onSelect={(value) =>
+          selectedMinutes.includes(value) ? onDeselect(value) : onSelect(value)
+        }
         testID="reminder"
       />
       <Button

@@ -4,12 +4,13 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 
+import { useSheetState } from '../../../../components/events';
 import { ALL_DAY_REMINDER_MINUTE_OF_DAY, MAX_REMINDER_COUNT } from '../../../../domain/events';
 import { useFormatter } from '../../../../i18n';
 import { describeLeadTime } from '../../../../i18n/events';
 import { Chip, Row, RowGroup, Sheet } from '../../../../ui';
+import { DeliveryBanner } from '../../../alerts';
 import { GroupPanel } from '../../group-panel';
-import { useSheetState } from '../../../../components/events';
 import { ChipList } from '../chip-list';
 import type { FormSectionProps } from '../use-event-form';
 import { ReminderPicker } from './reminder-picker';
@@ -75,8 +76,14 @@ export function ReminderSection({ form: { draft, updateDraft } }: FormSectionPro
           </GroupPanel>
         )}
       </RowGroup>
+      {chips.length > 0 && <DeliveryBanner />}
       <Sheet {...sheet} title={t`Add a reminder`}>
-        <ReminderPicker isAllDay={isAllDay} selectedMinutes={reminderMinutes} onSelect={addReminder} onDeselect={removeReminder} />
+        <ReminderPicker
+          isAllDay={isAllDay}
+          selectedMinutes={reminderMinutes}
+          onSelect={addReminder}
+          onDeselect={removeReminder}
+        />
       </Sheet>
     </>
   );

@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { type ReactNode, useState } from 'react';
 
+import { useSheetState } from '../../../../components/events';
 import { createClockRange, getClockRangeMinutes, isOvernight } from '../../../../domain/events';
 import { useFormatter } from '../../../../i18n';
 import { describeOccurrenceTime } from '../../../../i18n/events';
 import { useSetting } from '../../../../storage';
 import { Chip, Row, SegmentedControl, Text } from '../../../../ui';
-import { useSheetState } from '../../../../components/events';
 import { ChipList } from '../chip-list';
 import { PickerSheet } from '../picker-sheet';
 import type { FormSectionProps } from '../use-event-form';

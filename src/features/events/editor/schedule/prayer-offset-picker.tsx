@@ -20,7 +20,9 @@ export function PrayerOffsetPicker({ time, onChange }: PrayerOffsetPickerProps):
   const { t } = useLingui();
   const { formatDuration, formatNumber } = useFormatter();
   // An offset of 0 has no sign, so the direction is separate state.
-  const [direction, setDirection] = useState<Direction>(time.offsetMinutes < 0 ? 'before' : 'after');
+  const [direction, setDirection] = useState<Direction>(
+    time.offsetMinutes < 0 ? 'before' : 'after',
+  );
   const distanceMinutes = Math.abs(time.offsetMinutes);
 
   function selectOffset(selectedDirection: Direction, minuteCount: number): void {

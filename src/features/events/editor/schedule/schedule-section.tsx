@@ -5,12 +5,12 @@ import { SunIcon } from 'phosphor-react-native/src/icons/Sun';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DateRow } from '../../../../components/events';
 import { movePattern } from '../../../../domain/events';
 import { addDays, countDaysBetween, type IsoDate } from '../../../../domain/time';
 import { useSetting } from '../../../../storage';
 import { FieldError, RowGroup, SegmentedControl, SwitchRow } from '../../../../ui';
 import { GroupPanel } from '../../group-panel';
-import { DateRow } from '../../../../components/events';
 import type { FormSectionProps } from '../use-event-form';
 import { ClockRangeRow } from './clock-range-row';
 import { PrayerTimeRows } from './prayer-time-rows';
@@ -68,12 +68,17 @@ export function ScheduleSection({ form }: FormSectionProps): ReactNode {
   );
 }
 
-function EndDateRow({ form: { draft, firstOccurrence, updateDraft } }: FormSectionProps): ReactNode {
+function EndDateRow({
+  form: { draft, firstOccurrence, updateDraft },
+}: FormSectionProps): ReactNode {
   const { t } = useLingui();
   const startDate = firstOccurrence.date;
   const minimumDayOffset = !draft.isAllDay && draft.endMinuteOfDay < draft.startMinuteOfDay ? 1 : 0;
   const dayOffset = Math.max(draft.endDayOffset, minimumDayOffset);
-  const sameDayOption = { title: t`Same day`, onSelect: (): void => updateDraft({ endDayOffset: 0 }) };
+  const sameDayOption = {
+    title: t`Same day`,
+    onSelect: (): void => updateDraft({ endDayOffset: 0 }),
+  };
   return (
     <DateRow
       icon={CalendarCheckIcon}
