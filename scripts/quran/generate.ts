@@ -23,11 +23,12 @@ const TEXT_NOTICE =
   'Tanzil Quran Text (Uthmani, version 1.1). Copyright Tanzil Project, https://tanzil.net. ' +
   'Creative Commons Attribution 3.0. Verbatim copies only: changing the text is not allowed.';
 
-// Pages 1 and 2 are not justified. Their centered lines taper toward the end.
-const OPENING_PAGE_WORD_COUNTS = [
-  [4, 4, 5, 5, 5, 4, 2],
-  [7, 6, 7, 8, 6, 2],
-];
+// These pages end in centered lines that taper, which the even line breaking would not choose.
+const FIXED_WORD_COUNTS_BY_PAGE = new Map([
+  [1, [4, 4, 5, 5, 5, 4, 2]],
+  [2, [7, 6, 7, 8, 6, 2]],
+  [604, [10, 5, 10, 8, 5, 7, 6, 4, 3]],
+]);
 
 function readRecords<Item>(fileName: string, schema: v.GenericSchema<Item>): Item[] {
   const json = readFileSync(`${SOURCE_DIRECTORY}/${fileName}`, 'utf8');
@@ -76,7 +77,7 @@ async function generateQuranData(): Promise<void> {
   const measureText = await createTextMeasurer();
   const lineWordCounts = createRange(PAGE_COUNT).map(
     (pageIndex) =>
-      OPENING_PAGE_WORD_COUNTS[pageIndex] ??
+      FIXED_WORD_COUNTS_BY_PAGE.get(pageIndex + 1) ??
       breakPage(listPageSections(metadata, { ayat }, pageIndex + 1), measureText),
   );
   const text: QuranText = { ayat, lineWordCounts };

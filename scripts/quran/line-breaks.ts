@@ -27,7 +27,12 @@ function getLineCost(widthEm: number, endsSurah: boolean): number {
 }
 
 /** Appends a line to each of `sources`, and keeps the result if it improves on `targets`. */
-function appendLine(sources: Solutions, targets: Solutions, wordCount: number, lineCost: number): void {
+function appendLine(
+  sources: Solutions,
+  targets: Solutions,
+  wordCount: number,
+  lineCost: number,
+): void {
   for (const [lineCount, { cost, wordCounts }] of sources) {
     if (cost + lineCost < (targets.get(lineCount + 1)?.cost ?? Infinity)) {
       targets.set(lineCount + 1, { cost: cost + lineCost, wordCounts: [...wordCounts, wordCount] });

@@ -22,7 +22,9 @@ function collectPhrases(ayat: string[], wordCount: number): Map<string, Set<Ayah
 
 function reportRecall(name: string, phrases: Map<string, Set<AyahId>>): void {
   const failures = [...phrases].flatMap(([phrase, expectedIds]) => {
-    const foundIds = new Set(searchText(loadQuranSearchIndex(), phrase).map(({ ayahId }) => ayahId));
+    const foundIds = new Set(
+      searchText(loadQuranSearchIndex(), phrase).map(({ ayahId }) => ayahId),
+    );
     const missingIds = [...expectedIds].filter((ayahId) => !foundIds.has(ayahId));
     return missingIds.length === 0 ? [] : [`  ${phrase}: ayahId ${missingIds.join(', ')}`];
   });

@@ -74,7 +74,11 @@ function countLeadPages({ planStart, targetDate, readPageCount }: Khatma, today:
   return readPageCount - clampNumber(readPageCount, dueByYesterday, dueByToday);
 }
 
-function getStatus(khatma: Khatma, today: IsoDate, isPortionDone: boolean): KhatmaProgress['status'] {
+function getStatus(
+  khatma: Khatma,
+  today: IsoDate,
+  isPortionDone: boolean,
+): KhatmaProgress['status'] {
   if (khatma.readPageCount === PAGE_COUNT) {
     return 'complete';
   }

@@ -44,7 +44,11 @@ export interface PageSection {
   endsSurah: boolean;
 }
 
-export function listAyahWords(metadata: QuranMetadata, text: Pick<QuranText, 'ayat'>, ayahId: AyahId): PageWord[] {
+export function listAyahWords(
+  metadata: QuranMetadata,
+  text: Pick<QuranText, 'ayat'>,
+  ayahId: AyahId,
+): PageWord[] {
   const { ayahNumber } = locateAyah(metadata, ayahId);
   return splitWords(getAyahText(text, ayahId)).map((word, index, words) => ({
     text: word,
@@ -85,9 +89,7 @@ export function listPageSections(
     const ayahIds = createRange(lastAyahId - firstAyahId + 1).map((index) => firstAyahId + index);
     return {
       headingLines: firstAyahId === surah.firstAyahId ? listHeadingLines(surah) : [],
-      words: ayahIds.flatMap((ayahId) =>
-        listAyahWords(metadata, text, ayahId),
-      ),
+      words: ayahIds.flatMap((ayahId) => listAyahWords(metadata, text, ayahId)),
       endsSurah: lastAyahId === surahLastAyahId,
     };
   });

@@ -61,7 +61,10 @@ export function searchMetadata({ surahs }: QuranMetadata, query: string): Metada
   if (surahText !== undefined) {
     return findSurahs(surahs, surahText).map((surah) => resolveReference(surah, Number(ayahText)));
   }
-  const matches = findSurahs(surahs, text).map((surah): MetadataMatch => ({ kind: 'surah', surah }));
+  const matches = findSurahs(surahs, text).map((surah): MetadataMatch => ({
+    kind: 'surah',
+    surah,
+  }));
   const pageNumber = parsePageNumber(text);
   return pageNumber === null ? matches : [...matches, { kind: 'page', pageNumber }];
 }

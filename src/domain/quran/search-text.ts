@@ -6,7 +6,9 @@ import { transliterateLetter, VARIANT_SYMBOLS } from './search-alphabet';
 const MIN_QUERY_LETTER_COUNT = 2;
 const EXCERPT_WORD_COUNT = 16;
 const VARIANTS = Object.values(VARIANT_SYMBOLS);
-const OPTIONAL_SYMBOLS = VARIANTS.map(({ symbol, isOptional }) => (isOptional ? symbol : '')).join('');
+const OPTIONAL_SYMBOLS = VARIANTS.map(({ symbol, isOptional }) => (isOptional ? symbol : '')).join(
+  '',
+);
 const WORD_SEPARATORS = ` \n${VARIANT_SYMBOLS.optionalSpace.symbol}`;
 const WORD_SEPARATOR_PATTERN = new RegExp(`[${WORD_SEPARATORS}]`);
 

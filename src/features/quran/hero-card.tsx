@@ -9,10 +9,19 @@ import { StyleSheet, View } from 'react-native';
 import { BASMALAH_AYAH_ID, type KhatmaProgress, locateAyah } from '../../domain/quran';
 import { useFormatter } from '../../i18n';
 import { loadQuranMetadata, useQuranState } from '../../storage';
-import { BrandCard, Chip, Icon, IconButton, SIZE, SPACING, Text, Touchable } from '../../ui';
+import {
+  BrandCard,
+  Chip,
+  Icon,
+  IconButton,
+  ProgressBar,
+  SIZE,
+  SPACING,
+  Text,
+  Touchable,
+} from '../../ui';
 import { useKhatma } from './khatma/use-khatma';
 import { openReader } from './open-reader';
-import { ProgressBar } from './progress-bar';
 import { useQuranLabels } from './use-quran-labels';
 
 const EMBLEM_SIZE = 56;
@@ -83,7 +92,7 @@ function KhatmaLink({ progress }: { progress: KhatmaProgress }): ReactNode {
   const percentText = useFormatter().formatPercent(progress.fraction);
   return (
     <Touchable onPress={openKhatma} style={styles.khatma}>
-      <ProgressBar fraction={progress.fraction} color="accent" />
+      <ProgressBar fraction={progress.fraction} color="accent" label={t`Khatma`} />
       <View style={styles.captions}>
         <Text variant="caption" font="medium">{t`Khatma ${percentText}`}</Text>
         <Text variant="caption" font="medium" style={styles.portion}>

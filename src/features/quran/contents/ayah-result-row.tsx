@@ -1,4 +1,3 @@
-import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -27,21 +26,23 @@ interface AyahResultRowProps {
   match?: TextMatch;
 }
 
-function createExcerpt({ ayahId, match }: AyahResultRowProps): { words: PassageWord[]; isPartial: boolean } {
+function createExcerpt({ ayahId, match }: AyahResultRowProps): PassageWord[] {
   const ayahWords = listAyahWords(loadQuranMetadata(), loadQuranText(), ayahId);
   const matched = match ? getMatchedWords(loadQuranSearchIndex(), match) : { start: 0, end: 0 };
   const { start, end } = getExcerptRange(ayahWords.length, matched);
-  const words = ayahWords
-    .map((word, index) => ({ ...word, isEmphasized: index >= matched.start && index < matched.end }))
-    .slice(start, end);
-  return { words, isPartial: words.length < ayahWords.length };
+  const words = ayahWords.map((word, index) => {
+    const prefix = index === start && start > 0 ? '… ' : '';
+    const suffix = index === end - 1 && end < ayahWords.length ? ' …' : '';
+    const isEmphasized = index >= matched.start && index < matched.end;
+    return { ...word, text: prefix + word.text + suffix, isEmphasized };
+  });
+  return words.slice(start, end);
 }
 
 export function AyahResultRow({ ayahId, match }: AyahResultRowProps): ReactNode {
-  const { t } = useLingui();
   const { joinDetails } = useFormatter();
   const { formatPage, formatReference } = useQuranLabels();
-  const { words, isPartial } = useMemo(() => createExcerpt({ ayahId, match }), [ayahId, match]);
+  const words = useMemo(() => createExcerpt({ ayahId, match }), [ayahId, match]);
   const listWidth = Math.min(useSafeAreaFrame().width, SIZE.maxContentWidth);
   const reference = formatReference(ayahId);
   const page = formatPage(locateAyah(loadQuranMetadata(), ayahId).pageNumber);
@@ -56,7 +57,7 @@ export function AyahResultRow({ ayahId, match }: AyahResultRowProps): ReactNode 
           {reference}
         </Text>
         <Text variant="caption" color="textSecondary" style={styles.label}>
-          {isPartial ? joinDetails([t`Excerpt`, page]) : page}
+          {page}
         </Text>
       </View>
       <Passage

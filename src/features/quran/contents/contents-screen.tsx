@@ -2,7 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { HashIcon } from 'phosphor-react-native/src/icons/Hash';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 
-import { ContentColumn, IconButton, KeyboardArea, Screen, ScreenHeader, SearchField } from '../../../ui';
+import {
+  ContentColumn,
+  IconButton,
+  KeyboardArea,
+  Screen,
+  ScreenHeader,
+  SearchField,
+} from '../../../ui';
 import { openPage } from '../open-reader';
 import { PageNumberSheet } from '../page-number-sheet';
 import { ContentsList } from './contents-list';

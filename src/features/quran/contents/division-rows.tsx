@@ -29,7 +29,12 @@ function NumberedRow({ number, firstAyahId, ...row }: NumberedRowProps): ReactNo
     <Touchable onPress={() => openReader(firstAyahId)} style={styles.row}>
       <View style={styles.badge}>
         <BackdropSvg>
-          <Path d={BADGE_PATH} fill={colors.accentContainer} stroke={colors.accent} strokeOpacity={0.4} />
+          <Path
+            d={BADGE_PATH}
+            fill={colors.accentContainer}
+            stroke={colors.accent}
+            strokeOpacity={0.4}
+          />
         </BackdropSvg>
         <Text variant="caption" font="semibold" color="accent" isCentered allowFontScaling={false}>
           {formatNumber(number)}
@@ -61,7 +66,12 @@ export function SurahRow({ surah }: { surah: Surah }): ReactNode {
     t`${plural(ayahCount, { one: `${countText} ayah`, other: `${countText} ayat` })}`,
   ];
   return (
-    <NumberedRow number={surah.number} title={name[language]} subtitle={joinDetails(details)} firstAyahId={firstAyahId}>
+    <NumberedRow
+      number={surah.number}
+      title={name[language]}
+      subtitle={joinDetails(details)}
+      firstAyahId={firstAyahId}
+    >
       {language === 'ar' ? (
         <PageLabel ayahId={firstAyahId} />
       ) : (
@@ -77,7 +87,12 @@ export function JuzRow({ firstAyahId }: { firstAyahId: AyahId }): ReactNode {
   const { formatJuz, formatReference } = useQuranLabels();
   const { juzNumber } = locateAyah(loadQuranMetadata(), firstAyahId);
   return (
-    <NumberedRow number={juzNumber} title={formatJuz(juzNumber)} subtitle={formatReference(firstAyahId)} firstAyahId={firstAyahId}>
+    <NumberedRow
+      number={juzNumber}
+      title={formatJuz(juzNumber)}
+      subtitle={formatReference(firstAyahId)}
+      firstAyahId={firstAyahId}
+    >
       <PageLabel ayahId={firstAyahId} />
     </NumberedRow>
   );
@@ -87,7 +102,12 @@ export function PageRow({ pageNumber }: { pageNumber: number }): ReactNode {
   const { formatPage, formatReference } = useQuranLabels();
   const firstAyahId = getPageFirstAyahId(loadQuranMetadata(), pageNumber);
   return (
-    <NumberedRow number={pageNumber} title={formatPage(pageNumber)} subtitle={formatReference(firstAyahId)} firstAyahId={firstAyahId} />
+    <NumberedRow
+      number={pageNumber}
+      title={formatPage(pageNumber)}
+      subtitle={formatReference(firstAyahId)}
+      firstAyahId={firstAyahId}
+    />
   );
 }
 

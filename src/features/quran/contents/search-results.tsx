@@ -3,7 +3,12 @@ import { useLingui } from '@lingui/react/macro';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { memo, type ReactNode, useMemo } from 'react';
 
-import { type MetadataMatch, searchMetadata, searchText, type TextMatch } from '../../../domain/quran';
+import {
+  type MetadataMatch,
+  searchMetadata,
+  searchText,
+  type TextMatch,
+} from '../../../domain/quran';
 import { useFormatter } from '../../../i18n';
 import { loadQuranMetadata, loadQuranSearchIndex } from '../../../storage';
 import { GroupItem, ScreenList, ScreenScrollView, Section, StatusView } from '../../../ui';
@@ -17,7 +22,10 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
   const { t } = useLingui();
   const { formatDigits, formatNumber } = useFormatter();
   const matches = useMemo(
-    () => [...searchMetadata(loadQuranMetadata(), query), ...searchText(loadQuranSearchIndex(), query)],
+    () => [
+      ...searchMetadata(loadQuranMetadata(), query),
+      ...searchText(loadQuranSearchIndex(), query),
+    ],
     [query],
   );
   const matchCount = matches.length;

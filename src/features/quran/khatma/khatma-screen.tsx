@@ -42,7 +42,10 @@ export function KhatmaScreen(): ReactNode {
   );
 }
 
-function KhatmaContent({ khatma, ...actions }: PlanActions & { khatma: CurrentKhatma | null }): ReactNode {
+function KhatmaContent({
+  khatma,
+  ...actions
+}: PlanActions & { khatma: CurrentKhatma | null }): ReactNode {
   const { t } = useLingui();
   if (khatma === null) {
     return (
@@ -63,7 +66,11 @@ function KhatmaContent({ khatma, ...actions }: PlanActions & { khatma: CurrentKh
         message={t`You have read the whole Quran. May Allah accept it from you.`}
       >
         <Button label={t`Start a new khatma`} onPress={actions.onChooseDate} />
-        <Button label={t`Correct my position`} variant="secondary" onPress={actions.onCorrectPosition} />
+        <Button
+          label={t`Correct my position`}
+          variant="secondary"
+          onPress={actions.onCorrectPosition}
+        />
       </StatusView>
     );
   }

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { KhatmaProgress } from '../../../domain/quran';
 import { useFormatter } from '../../../i18n';
-import { BrandCard, SPACING, Text } from '../../../ui';
-import { ProgressBar } from '../progress-bar';
+import { BrandCard, ProgressBar, SPACING, Text } from '../../../ui';
 
 function useLeadDescription(leadPageCount: number): string {
   const { t } = useLingui();
@@ -32,7 +31,7 @@ export function KhatmaSummary({ progress }: { progress: KhatmaProgress }): React
           {leadDescription}
         </Text>
       </View>
-      <ProgressBar fraction={progress.fraction} color="accent" />
+      <ProgressBar fraction={progress.fraction} color="accent" label={t`Khatma`} />
       {progress.status !== 'overdue' && (
         <View style={styles.figures}>
           <Figure value={progress.remainingPageCount} label={t`Pages left`} />

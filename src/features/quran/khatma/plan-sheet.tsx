@@ -76,7 +76,12 @@ function PlanForm({ currentPlan, onClose }: PlanFormProps): ReactNode {
   }
   return (
     <>
-      <DateChoices today={today} choice={choice} onChoose={setChoice} onOpenPicker={() => setIsPickerOpen(true)} />
+      <DateChoices
+        today={today}
+        choice={choice}
+        onChoose={setChoice}
+        onOpenPicker={() => setIsPickerOpen(true)}
+      />
       <Text aria-live="polite" font="semibold" color="primary" isCentered>
         {t`${plural(pageCount, { one: `${countText} page a day`, other: `${countText} pages a day` })}`}
       </Text>
@@ -100,7 +105,11 @@ function DateChoices({ today, choice, onChoose, onOpenPicker }: DateChoicesProps
   const presetDayText = formatNumber(PRESET_DAY_COUNT);
   const presets: (DateChoice & { title: string })[] = [
     { ...createDaysChoice(today), title: t`Within ${presetDayText} days` },
-    { kind: 'ramadan', date: findRamadanEnd(today, hijriAdjustmentDays), title: t`By the end of Ramadan` },
+    {
+      kind: 'ramadan',
+      date: findRamadanEnd(today, hijriAdjustmentDays),
+      title: t`By the end of Ramadan`,
+    },
   ];
 
   function describeDate(date: IsoDate): string {

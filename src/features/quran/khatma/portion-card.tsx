@@ -11,9 +11,8 @@ import {
   locateAyah,
 } from '../../../domain/quran';
 import { loadQuranMetadata } from '../../../storage';
-import { Banner, Button, Row, RowGroup, Section, SPACING, Text } from '../../../ui';
+import { Banner, Button, ProgressBar, Row, RowGroup, Section, SPACING, Text } from '../../../ui';
 import { openPage } from '../open-reader';
-import { ProgressBar } from '../progress-bar';
 import { useQuranLabels } from '../use-quran-labels';
 import type { CurrentKhatma } from './use-khatma';
 
@@ -60,7 +59,13 @@ export function PortionCard({ khatma, onChooseDate }: PortionCardProps): ReactNo
   );
 }
 
-function OpenPortion({ khatma, children }: { khatma: CurrentKhatma; children: ReactNode }): ReactNode {
+function OpenPortion({
+  khatma,
+  children,
+}: {
+  khatma: CurrentKhatma;
+  children: ReactNode;
+}): ReactNode {
   const { t } = useLingui();
   const { describePortion } = useQuranLabels();
   const { firstPageNumber, pageCount, readPageCount } = khatma.progress.portion;
@@ -72,7 +77,7 @@ function OpenPortion({ khatma, children }: { khatma: CurrentKhatma; children: Re
       <LimitRow label={t`To`} ayahId={getPageLastAyahId(metadata, lastPageNumber)} />
       <View style={styles.actions}>
         <Text variant="label">{describePortion(khatma.progress)}</Text>
-        <ProgressBar fraction={readPageCount / pageCount} color="primary" />
+        <ProgressBar fraction={readPageCount / pageCount} label={t`Today’s portion`} />
         <View style={styles.buttons}>
           {children}
           <Button

@@ -43,7 +43,11 @@ export function AyahSheet({ ayahId, isOpen, onClose, onMarkLastRead }: AyahSheet
       await Share.share({ message: `${getAyahText(loadQuranText(), ayahId)}\n\n${reference}` });
     } catch (error) {
       logger.logError(`Sharing ayahId ${ayahId} failed`, error);
-      showToast({ icon: ShareNetworkIcon, tone: 'danger', message: t`The ayah couldn’t be shared.` });
+      showToast({
+        icon: ShareNetworkIcon,
+        tone: 'danger',
+        message: t`The ayah couldn’t be shared.`,
+      });
     }
     onClose();
   }
@@ -52,7 +56,10 @@ export function AyahSheet({ ayahId, isOpen, onClose, onMarkLastRead }: AyahSheet
     <Sheet title={reference} isOpen={isOpen} onClose={onClose}>
       <RowGroup>
         <Touchable onPress={changeBookmark} testID="bookmark-ayah">
-          <Row icon={BookmarkSimpleIcon} title={isBookmarked ? t`Remove bookmark` : t`Add bookmark`} />
+          <Row
+            icon={BookmarkSimpleIcon}
+            title={isBookmarked ? t`Remove bookmark` : t`Add bookmark`}
+          />
         </Touchable>
         <Touchable onPress={markLastRead}>
           <Row icon={PushPinIcon} title={t`Mark as last read`} />

@@ -2,7 +2,12 @@ import { Canvas, Picture } from '@shopify/react-native-skia';
 import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getPageFirstAyahId, isOpeningPage, listPageSurahs, locateAyah } from '../../../domain/quran';
+import {
+  getPageFirstAyahId,
+  isOpeningPage,
+  listPageSurahs,
+  locateAyah,
+} from '../../../domain/quran';
 import { useFormatter } from '../../../i18n';
 import { loadQuranMetadata } from '../../../storage';
 import { SPACING, Text, useTheme } from '../../../ui';
@@ -14,8 +19,8 @@ import { OpeningOrnaments } from './opening-ornaments';
 import { SurahBanner } from './surah-banner';
 
 // On a tall screen the margins are as high as the controls, which then cover no text.
-const TALL_PAGE = { minHeight: 700, headerHeight: 60, footerHeight: 52 };
-const SHORT_PAGE = { headerHeight: 28, footerHeight: 24 };
+const MIN_TALL_PAGE_HEIGHT = 700;
+const MARGIN_HEIGHTS = { tall: 66, short: 26 };
 const BANNER_HEIGHT_RATIO = 0.88;
 
 interface MushafPageProps extends AyahSelection {
@@ -33,17 +38,17 @@ export const MushafPage = memo(function MushafPage({
   const { formatNumber, joinDetails, language } = useFormatter();
   const { formatJuz } = useQuranLabels();
   const typesetter = useTypesetter();
-  const { headerHeight, footerHeight } = height >= TALL_PAGE.minHeight ? TALL_PAGE : SHORT_PAGE;
+  const marginHeight = MARGIN_HEIGHTS[height >= MIN_TALL_PAGE_HEIGHT ? 'tall' : 'short'];
   const layout = useMemo(
-    () => layOutPage(typesetter, pageNumber, { width, height, headerHeight, footerHeight }),
-    [typesetter, pageNumber, width, height, headerHeight, footerHeight],
+    () => layOutPage(typesetter, pageNumber, { width, height, marginHeight }),
+    [typesetter, pageNumber, width, height, marginHeight],
   );
   const metadata = loadQuranMetadata();
   const { juzNumber } = locateAyah(metadata, getPageFirstAyahId(metadata, pageNumber));
   const surahNames = listPageSurahs(metadata, pageNumber).map(({ name }) => name[language]);
   return (
     <View style={[styles.page, { width, height }]} testID={`page-${pageNumber}`}>
-      <View style={[styles.header, { width: layout.lineWidth, height: headerHeight }]}>
+      <View style={[styles.header, { width: layout.lineWidth, height: marginHeight }]}>
         <MarginText text={formatJuz(juzNumber)} />
         <MarginText text={joinDetails(surahNames)} />
       </View>
@@ -63,7 +68,7 @@ export const MushafPage = memo(function MushafPage({
           <Picture picture={layout.picture} />
         </Canvas>
       </View>
-      <View style={[styles.footer, { height: footerHeight }]}>
+      <View style={[styles.footer, { height: marginHeight }]}>
         <MarginText text={formatNumber(pageNumber)} />
       </View>
     </View>

@@ -10,9 +10,14 @@ const MARGIN_IN_LINES = 1.1;
 
 /** Fills the empty lines above and below the text of pages 1 and 2. */
 export function OpeningOrnaments({ layout }: { layout: PageLayout }): ReactNode {
-  const ornament = <Ornament width={layout.lineWidth} height={layout.lineHeight * HEIGHT_IN_LINES} />;
+  const ornament = (
+    <Ornament width={layout.lineWidth} height={layout.lineHeight * HEIGHT_IN_LINES} />
+  );
   return (
-    <View aria-hidden style={[styles.area, { paddingVertical: layout.lineHeight * MARGIN_IN_LINES }]}>
+    <View
+      aria-hidden
+      style={[styles.area, { paddingVertical: layout.lineHeight * MARGIN_IN_LINES }]}
+    >
       {ornament}
       {ornament}
     </View>

@@ -8,7 +8,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isNextKhatmaPage, PAGE_COUNT } from '../../../domain/quran';
-import { Button, ContentColumn, IconButton, SIZE, SPACING, Text, Touchable, useTheme } from '../../../ui';
+import {
+  Button,
+  ContentColumn,
+  IconButton,
+  SIZE,
+  SPACING,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../../ui';
 import { type CurrentKhatma, useKhatma } from '../khatma/use-khatma';
 import { useQuranLabels } from '../use-quran-labels';
 import { useBookmark } from './use-bookmark';
@@ -24,16 +33,21 @@ export function PageControls(props: PageControlsProps): ReactNode {
   const { t } = useLingui();
   const { ayahId, pageNumber } = props.position;
   const { isBookmarked, toggleBookmark } = useBookmark(ayahId);
+  const reference = useQuranLabels().formatReference(ayahId);
   const khatma = useKhatma();
   const canCompleteKhatma =
     khatma !== null && pageNumber === PAGE_COUNT && isNextKhatmaPage(khatma.plan, pageNumber);
   return (
     <ContentColumn style={styles.controls}>
-      <IconButton icon={ListIcon} label={t`Quran index`} onPress={() => router.dismissTo('/quran')} />
+      <IconButton
+        icon={ListIcon}
+        label={t`Quran index`}
+        onPress={() => router.dismissTo('/quran')}
+      />
       {canCompleteKhatma ? <CompleteKhatmaButton khatma={khatma} /> : <PageStepper {...props} />}
       <IconButton
         icon={BookmarkSimpleIcon}
-        label={isBookmarked ? t`Remove bookmark` : t`Add bookmark`}
+        label={isBookmarked ? t`Remove the bookmark at ${reference}` : t`Bookmark ${reference}`}
         variant={isBookmarked ? 'primary' : 'neutral'}
         onPress={toggleBookmark}
       />
@@ -42,7 +56,11 @@ export function PageControls(props: PageControlsProps): ReactNode {
 }
 
 /** The next page is on the left in both languages. */
-function PageStepper({ position: { pageNumber }, onStep, onPressPage }: PageControlsProps): ReactNode {
+function PageStepper({
+  position: { pageNumber },
+  onStep,
+  onPressPage,
+}: PageControlsProps): ReactNode {
   const { t } = useLingui();
   const { formatPage } = useQuranLabels();
   const flexDirection = useTheme().direction === 'rtl' ? 'row' : 'row-reverse';
@@ -61,7 +79,13 @@ function PageStepper({ position: { pageNumber }, onStep, onPressPage }: PageCont
         style={styles.page}
         testID="go-to-page"
       >
-        <Text aria-live="polite" variant="label" font="semibold" isCentered maxFontSizeMultiplier={1.3}>
+        <Text
+          aria-live="polite"
+          variant="label"
+          font="semibold"
+          isCentered
+          maxFontSizeMultiplier={1.3}
+        >
           {formatPage(pageNumber)}
         </Text>
       </Touchable>
@@ -98,8 +122,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.xs,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.xs,
+    paddingTop: SPACING.sm,
   },
   stepper: { flexShrink: 1 },
   page: {

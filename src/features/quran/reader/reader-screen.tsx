@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { Stack } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
 import type { ReactNode } from 'react';
 
@@ -22,11 +22,13 @@ const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function ReaderScreen(): ReactNode {
   const { scheme } = useTheme();
+  const { ayahId } = useLocalSearchParams();
   const { pageScheme } = useQuranState('preferences');
   return (
     <ThemeProvider scheme={pageScheme === 'automatic' ? scheme : pageScheme}>
       <Stack.Screen options={SCREEN_OPTIONS} />
-      <ReaderContent />
+      {/* A link to another ayah changes the parameters of an open reader. */}
+      <ReaderContent key={String(ayahId)} />
     </ThemeProvider>
   );
 }

@@ -41,7 +41,10 @@ function createStarRowsPath({ width, height }: BannerSize): string {
   return createRange(starCount)
     .map((index) => panelWidth / 2 + (index - (starCount - 1) / 2) * diameter)
     .flatMap((x) => [x, width - x])
-    .map((x) => createStarPath(x, height / 2, diameter / 2) + createStarPath(x, height / 2, diameter / 5))
+    .map(
+      (x) =>
+        createStarPath(x, height / 2, diameter / 2) + createStarPath(x, height / 2, diameter / 5),
+    )
     .join('');
 }
 

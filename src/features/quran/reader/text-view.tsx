@@ -32,7 +32,11 @@ interface TextViewProps extends AyahSelection {
   onScrollToAyah: (ayahId: AyahId) => void;
 }
 
-export function TextView({ initialAyahId, onScrollToAyah, ...selection }: TextViewProps): ReactNode {
+export function TextView({
+  initialAyahId,
+  onScrollToAyah,
+  ...selection
+}: TextViewProps): ReactNode {
   const [initialIndex] = useState(initialAyahId - 1);
 
   function reportFirstAyah({ viewableItems }: { viewableItems: ViewToken<AyahId>[] }): void {
@@ -68,7 +72,11 @@ function AyahRow({ ayahId, ...selection }: AyahSelection & { ayahId: AyahId }): 
   );
   return (
     <View style={[styles.row, { width }]}>
-      {ayahNumber === 1 ? <SurahHeading surah={surah} fontSize={textSize} width={width} /> : <Divider />}
+      {ayahNumber === 1 ? (
+        <SurahHeading surah={surah} fontSize={textSize} width={width} />
+      ) : (
+        <Divider />
+      )}
       <AyahTarget ayahId={ayahId} style={styles.ayah} {...selection}>
         <Text variant="caption" font="medium" color="accent" style={styles.reference}>
           {joinDetails([formatAyah(ayahNumber), formatPage(pageNumber)])}
@@ -90,7 +98,9 @@ function SurahHeading({ surah, fontSize, width }: SurahHeadingProps): ReactNode 
   return (
     <View style={styles.heading}>
       <SurahBanner surah={surah} width={width - 2 * SIZE.screenMargin} height={BANNER_HEIGHT} />
-      {hasBasmalahLine(surah) && <Passage words={words} fontSize={fontSize} width={width} isCentered />}
+      {hasBasmalahLine(surah) && (
+        <Passage words={words} fontSize={fontSize} width={width} isCentered />
+      )}
     </View>
   );
 }

@@ -2,7 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { useEffect, useState } from 'react';
 
-import { type AyahId, type AyahLocation, isNextKhatmaPage, locateAyah } from '../../../domain/quran';
+import {
+  type AyahId,
+  type AyahLocation,
+  isNextKhatmaPage,
+  locateAyah,
+} from '../../../domain/quran';
 import { useServices } from '../../../services';
 import { loadQuranMetadata, useStores } from '../../../storage';
 import { useShowToast } from '../../../ui';

@@ -12,15 +12,22 @@ import {
   type Surah,
 } from '../../../domain/quran';
 import { loadQuranMetadata, loadQuranText } from '../../../storage';
-import { drawLine, type Extent, listAyahExtents, type ShapedLine, shapeLine, widenSpaces } from './line';
+import {
+  drawLine,
+  type Extent,
+  listAyahExtents,
+  type ShapedLine,
+  shapeLine,
+  widenSpaces,
+} from './line';
 import type { Typesetter } from './paragraph';
 
 // Most pages share this line width, and so one font size. Their letters are scaled to fit it, as
 // long as the scale of the widest line stays within these limits.
 const STANDARD_LINE_WIDTH_EM = 18;
 const WIDEST_LINE_SCALE = { minimum: 0.88, maximum: 1.06 };
-// A surah's last line is centered if it fills less of the line than this.
-const MIN_JUSTIFIED_FILL = 0.75;
+// A line that fills less of the width than this is centered.
+const MIN_JUSTIFIED_FILL = { lastLineOfSurah: 0.75, otherLine: 0.6 };
 const MIN_LINE_HEIGHT_EM = 1.85;
 const BASELINE_BELOW_CENTER_EM = 0.32;
 // Glyphs overhang the line by a few points, and are drawn into this margin.
@@ -28,8 +35,8 @@ const SIDE_MARGIN = 14;
 
 /** The picture covers the whole frame, because marks reach into the header and the footer. */
 interface PageFrame extends SkSize {
-  headerHeight: number;
-  footerHeight: number;
+  /** The height of the header, and of the footer. */
+  marginHeight: number;
 }
 
 interface PageMetrics {
@@ -54,14 +61,17 @@ export interface PageLayout {
 }
 
 function getPageMetrics(frame: PageFrame, widestLineEm: number): PageMetrics {
-  const { width, height, headerHeight, footerHeight } = frame;
+  const { width, height, marginHeight } = frame;
   const lineWidthEm = clampNumber(
     STANDARD_LINE_WIDTH_EM,
     widestLineEm * WIDEST_LINE_SCALE.minimum,
     widestLineEm * WIDEST_LINE_SCALE.maximum,
   );
-  const lineHeight = (height - headerHeight - footerHeight) / LINES_PER_PAGE;
-  const fontSize = Math.min((width - 2 * SIDE_MARGIN) / lineWidthEm, lineHeight / MIN_LINE_HEIGHT_EM);
+  const lineHeight = (height - 2 * marginHeight) / LINES_PER_PAGE;
+  const fontSize = Math.min(
+    (width - 2 * SIDE_MARGIN) / lineWidthEm,
+    lineHeight / MIN_LINE_HEIGHT_EM,
+  );
   return { fontSize, lineWidthEm, lineHeight };
 }
 
@@ -70,11 +80,18 @@ function listLineWords(line: PageLine): PageWord[] {
 }
 
 function isJustified(line: PageLine, shapedLine: ShapedLine, lineWidthEm: number): boolean {
-  const isShort = shapedLine.widthEm < MIN_JUSTIFIED_FILL * lineWidthEm;
-  return line.kind === 'text' && !(line.endsSurah && isShort);
+  if (line.kind !== 'text') {
+    return false;
+  }
+  const minFill = MIN_JUSTIFIED_FILL[line.endsSurah ? 'lastLineOfSurah' : 'otherLine'];
+  return shapedLine.widthEm >= minFill * lineWidthEm;
 }
 
-export function layOutPage(typesetter: Typesetter, pageNumber: number, frame: PageFrame): PageLayout {
+export function layOutPage(
+  typesetter: Typesetter,
+  pageNumber: number,
+  frame: PageFrame,
+): PageLayout {
   const lines = listPageLines(loadQuranMetadata(), loadQuranText(), pageNumber);
   const naturalLines = lines
     .filter((line) => line.kind !== 'banner')
@@ -84,7 +101,7 @@ export function layOutPage(typesetter: Typesetter, pageNumber: number, frame: Pa
 
   function getLineY(line: PageLine): number {
     const emptyLineCount = LINES_PER_PAGE - lines.length;
-    return frame.headerHeight + (emptyLineCount / 2 + lines.indexOf(line)) * lineHeight;
+    return frame.marginHeight + (emptyLineCount / 2 + lines.indexOf(line)) * lineHeight;
   }
 
   const placedLines = naturalLines.map(({ line, natural }) => {
@@ -101,7 +118,9 @@ export function layOutPage(typesetter: Typesetter, pageNumber: number, frame: Pa
   }, frame);
   const ayahAreas = placedLines
     .filter(({ line }) => line.kind === 'text')
-    .flatMap(({ shaped, extent, y }) => listAyahExtents(shaped, extent).map((area) => ({ ...area, y })));
+    .flatMap(({ shaped, extent, y }) =>
+      listAyahExtents(shaped, extent).map((area) => ({ ...area, y })),
+    );
   placedLines.forEach(({ shaped }) => shaped.paragraph.dispose());
 
   const banners = lines

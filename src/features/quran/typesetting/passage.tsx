@@ -29,21 +29,34 @@ function layOutPassage(
   { words, fontSize, width, isCentered }: PassageProps,
 ): { picture: SkPicture; height: number } {
   const spans = words.flatMap(({ text, markerNumber, isEmphasized }) => {
-    const suffix = markerNumber === null ? ' ' : preventLineBreaks(` ${formatAyahMarker(markerNumber)}`);
+    const suffix =
+      markerNumber === null ? ' ' : preventLineBreaks(` ${formatAyahMarker(markerNumber)}`);
     return [
-      { text: preventLineBreaks(text), color: isEmphasized ? colors.primary : colors.text, fontSize },
+      {
+        text: preventLineBreaks(text),
+        color: isEmphasized ? colors.primary : colors.text,
+        fontSize,
+      },
       { text: suffix, color: colors.accent, fontSize },
     ];
   });
   const paragraph = createParagraph(fontProvider, spans, width - 2 * SIDE_MARGIN, isCentered);
   const height = Math.ceil(paragraph.getHeight()) + SPACING.xs;
-  const picture = createPicture((canvas) => paragraph.paint(canvas, SIDE_MARGIN, 0), { width, height });
+  const picture = createPicture((canvas) => paragraph.paint(canvas, SIDE_MARGIN, 0), {
+    width,
+    height,
+  });
   paragraph.dispose();
   return { picture, height };
 }
 
 /** Quran text that wraps. It is hidden from screen readers: its parent carries the label. */
-export const Passage = memo(function Passage({ words, fontSize, width, isCentered }: PassageProps): ReactNode {
+export const Passage = memo(function Passage({
+  words,
+  fontSize,
+  width,
+  isCentered,
+}: PassageProps): ReactNode {
   const typesetter = useTypesetter();
   const { picture, height } = useMemo(
     () => layOutPassage(typesetter, { words, fontSize, width, isCentered }),
@@ -55,7 +68,10 @@ export const Passage = memo(function Passage({ words, fontSize, width, isCentere
   return (
     <View aria-hidden style={styles.passage}>
       {tileOffsets.map((offset) => (
-        <Canvas key={offset} style={{ width, height: Math.min(height - offset, MAX_CANVAS_HEIGHT) }}>
+        <Canvas
+          key={offset}
+          style={{ width, height: Math.min(height - offset, MAX_CANVAS_HEIGHT) }}
+        >
           <Group transform={[{ translateY: -offset }]}>
             <Picture picture={picture} />
           </Group>

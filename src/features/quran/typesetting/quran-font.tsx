@@ -50,7 +50,11 @@ export function QuranFontLoader({ children }: { children: ReactNode }): ReactNod
   }
   if (isLoading) {
     return (
-      <ActivityIndicator aria-label={t`Opening the Quran`} color={colors.accent} style={styles.fill} />
+      <ActivityIndicator
+        aria-label={t`Opening the Quran`}
+        color={colors.accent}
+        style={styles.fill}
+      />
     );
   }
   return (
