@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import * as v from 'valibot';
 
+import { createMixedSeries } from '../../scripts/benchmark/event-samples';
 import { LANGUAGES } from '../../src/domain/text';
 import { createAppRuntime } from '../../src/runtime/create-app-runtime';
 import { createStores, type Settings } from '../../src/storage';
@@ -25,6 +26,7 @@ const parametersSchema = v.object({
   scenario: v.optional(v.picklist(Object.keys(SCENARIOS))),
   language: v.optional(v.picklist(LANGUAGES)),
   theme: v.optional(v.picklist(['light', 'dark'])),
+  eventCount: v.optional(v.pipe(v.string(), v.digits(), v.toNumber())),
   fontScale: v.optional(v.pipe(v.string(), v.toNumber())),
 });
 
@@ -55,7 +57,7 @@ export function startPreview(): void {
     document.body.innerText = v.summarize(parameters.issues);
     return;
   }
-  const { scenario, language, theme, fontScale } = parameters.output;
+  const { scenario, language, theme, fontScale, eventCount } = parameters.output;
   if (fontScale !== undefined) {
     emulateFontScale(fontScale);
   }
@@ -63,8 +65,13 @@ export function startPreview(): void {
     ...(language && { language }),
     ...(theme && { appearance: theme }),
   });
+  if (eventCount !== undefined) {
+    createStores(services).organizer.saveChanges({ events: createMixedSeries(eventCount) });
+  }
   services.logger.logError = console.warn;
   services.camera.picture = <CameraScene />;
+  // `npm run measure` times the launch from here, which leaves out the stand-ins' own setup.
+  performance.mark('launch');
   const runtime = createAppRuntime(services);
   registerRootComponent(() => <PreviewRoot runtime={runtime} services={services} />);
 }
