@@ -19,6 +19,17 @@ const BLOCKED_PERMISSION: Scenario = {
   },
 };
 
+const FAILING_AUDIO: Scenario = {
+  configureServices: ({ audio }) => {
+    audio.playAdhan = () => Promise.reject(new Error('The audio session is in use'));
+  },
+};
+
+const DUE_ADHAN: Scenario = {
+  now: '2027-01-18T17:27:59+03:00',
+  actions: [{ kind: 'waitFor', testId: 'adhan-player' }],
+};
+
 export const ALERT_SCENARIOS: Scenarios = {
   'alerts-ready': {
     path: '/alerts',
@@ -33,6 +44,7 @@ export const ALERT_SCENARIOS: Scenarios = {
       saveAlert(stores, 'maghrib', { offsetMinutes: -5, preAlertMinutes: 15 }),
     actions: [{ kind: 'press', testId: 'adhan-preview' }],
   },
+  'alerts-isha': { path: '/alerts?prayer=isha' },
   'alerts-pre-alert': { path: '/alerts', actions: [{ kind: 'press', testId: 'pre-alert' }] },
   'alerts-test-sent': { path: '/alerts', actions: [{ kind: 'press', testId: 'status-action' }] },
   'alerts-unsaved': {
@@ -74,10 +86,8 @@ export const ALERT_SCENARIOS: Scenarios = {
     },
   },
   'alerts-preview-failed': {
+    ...FAILING_AUDIO,
     path: '/alerts',
-    configureServices: ({ audio }) => {
-      audio.playAdhan = () => Promise.reject(new Error('The audio session is in use'));
-    },
     actions: [{ kind: 'press', testId: 'adhan-preview' }],
   },
   'alerts-help-ios': { path: '/alerts', actions: [{ kind: 'scrollTo', testId: 'alert-help' }] },
@@ -89,10 +99,8 @@ export const ALERT_SCENARIOS: Scenarios = {
     actions: [{ kind: 'scrollTo', testId: 'alert-help' }],
   },
   'alerts-delivery-banner': BLOCKED_PERMISSION,
-  'alerts-adhan-due': {
-    now: '2027-01-18T17:27:59+03:00',
-    actions: [{ kind: 'waitFor', testId: 'adhan-player' }],
-  },
+  'alerts-adhan-due': DUE_ADHAN,
+  'alerts-adhan-failed': { ...DUE_ADHAN, ...FAILING_AUDIO },
   'alerts-notification-due': {
     now: '2027-01-18T14:52:59+03:00',
     seedStores: (stores) => saveAlert(stores, 'asr', { preAlertMinutes: 15 }),

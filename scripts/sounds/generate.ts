@@ -15,7 +15,14 @@ function runFfmpeg(inputArguments: string[], outputOptions: string, fileName: st
   const outputArguments = `${COMMON_OPTIONS} ${outputOptions}`.split(' ');
   execFileSync(
     'ffmpeg',
-    ['-y', '-v', 'error', ...inputArguments, ...outputArguments, `${STAGING_DIRECTORY}/${fileName}`],
+    [
+      '-y',
+      '-v',
+      'error',
+      ...inputArguments,
+      ...outputArguments,
+      `${STAGING_DIRECTORY}/${fileName}`,
+    ],
     { stdio: 'inherit' },
   );
 }

@@ -1,6 +1,13 @@
 import { createRange } from '../math';
 import { calculatePrayerDay, type PrayerLocation, type PrayerSettings } from '../prayer';
-import { addDays, convertToEpochDay, convertToInstant, getLocalDate, type IsoDate, MS_PER_DAY } from '../time';
+import {
+  addDays,
+  convertToEpochDay,
+  convertToInstant,
+  getLocalDate,
+  type IsoDate,
+  MS_PER_DAY,
+} from '../time';
 import type { AlertSettings } from './alert-settings';
 import type { NotificationContent } from './notification-request';
 import { listPrayerNotifications, type PrayerNotification } from './prayer-notifications';

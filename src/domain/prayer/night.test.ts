@@ -20,5 +20,7 @@ it.each([
 ])('at %s takes the night that begins on %s', (instant, expectedDate, location) => {
   const settings = getDefaultPrayerSettings(location.countryCode);
 
-  expect(getEveningDate(findPrayerPeriod(new Date(instant), location, settings))).toBe(expectedDate);
+  expect(getEveningDate(findPrayerPeriod(new Date(instant), location, settings))).toBe(
+    expectedDate,
+  );
 });

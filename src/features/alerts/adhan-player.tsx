@@ -21,8 +21,13 @@ import {
   TRANSITION_MS,
 } from '../../ui';
 
+interface AdhanPlayerProps {
+  request: NotificationRequest;
+  hasFailed: boolean;
+}
+
 /** Floats above every screen while the app plays the adhan of `request`. */
-export function AdhanPlayer({ request }: { request: NotificationRequest }): ReactNode {
+export function AdhanPlayer({ request, hasFailed }: AdhanPlayerProps): ReactNode {
   const { t } = useLingui();
   const { adhan } = useStores();
   const insets = useSafeAreaInsets();
@@ -36,7 +41,7 @@ export function AdhanPlayer({ request }: { request: NotificationRequest }): Reac
     <Animated.View
       entering={FadeInUp.duration(TRANSITION_MS)}
       exiting={FadeOutUp.duration(TRANSITION_MS)}
-      style={[styles.container, { top: insets.top + SPACING.xs }]}
+      style={[styles.container, { top: insets.top }]}
     >
       <ContentColumn>
         <View role="alert" style={styles.shadow} testID="adhan-player">
@@ -47,13 +52,12 @@ export function AdhanPlayer({ request }: { request: NotificationRequest }): Reac
                 {request.title}
               </Text>
               <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
-                {request.body}
+                {hasFailed ? t`The adhan couldn’t be played.` : request.body}
               </Text>
             </View>
             <Button
-              label={t`Stop`}
-              icon={StopIcon}
-              variant="neutral"
+              label={hasFailed ? t`Close` : t`Stop`}
+              icon={hasFailed ? undefined : StopIcon}
               isCompact
               onPress={() => adhan.setState({ playback: { kind: 'stopped' } })}
             />
@@ -71,8 +75,9 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingStart: SPACING.lg,
+    paddingEnd: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
 }));

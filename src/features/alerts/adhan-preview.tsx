@@ -19,7 +19,7 @@ export function AdhanPreview(): ReactNode {
   useFocusEffect(
     useCallback(
       () => () => {
-        if (adhan.getState().playback.kind !== 'alert') {
+        if (['preview', 'previewFailed'].includes(adhan.getState().playback.kind)) {
           adhan.setState({ playback: { kind: 'stopped' } });
         }
       },
@@ -38,7 +38,7 @@ export function AdhanPreview(): ReactNode {
           testID="adhan-preview"
         />
       </ControlRow>
-      {kind === 'failed' && (
+      {kind === 'previewFailed' && (
         <Text role="alert" variant="caption" color="danger" style={styles.error}>
           {t`The adhan couldn’t be played. If you are on a call, try again after it.`}
         </Text>

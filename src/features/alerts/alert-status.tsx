@@ -13,6 +13,8 @@ import { StatusCard } from './status-card';
 import { useProblemDescription } from './use-problem-description';
 import { useSendTestAlert } from './use-send-test-alert';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** The outcome of the last refresh. A test alert is sent on `testChannel`. */
 export function AlertStatus({ testChannel }: { testChannel: NotificationChannel }): ReactNode {
   const { t } = useLingui();
@@ -45,7 +47,7 @@ export function AlertStatus({ testChannel }: { testChannel: NotificationChannel 
       />
     );
   }
-  const lastDate = formatDate(status.lastCompleteDate, calendar);
+  const lastDate = formatDate(status.lastCompleteDate, calendar).replace(/ /g, NO_BREAK_SPACE);
   return (
     <StatusCard
       tone="success"

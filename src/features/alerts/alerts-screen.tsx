@@ -1,10 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { ALERT_PRAYERS, type AlertPrayer, getAlertChannel } from '../../domain/alerts';
+import { DiscardSheet } from '../../components/events';
+import {
+  ALERT_PRAYERS,
+  type AlertPrayer,
+  areAlertSettingsEqual,
+  getAlertChannel,
+} from '../../domain/alerts';
 import { useServices } from '../../services';
 import { useAlertSettings, useStores } from '../../storage';
 import {
@@ -13,7 +19,6 @@ import {
   ContentColumn,
   Screen,
   ScreenHeader,
-  ScreenScrollView,
   SPACING,
   useBottomPadding,
   useShowToast,
@@ -21,7 +26,7 @@ import {
 import { AndroidAlertHelp, IosAlertHelp } from './alert-help';
 import { AlertStatus } from './alert-status';
 import { PrayerAlertList } from './prayer-alert-list';
-import { UnsavedAlertsSheet } from './unsaved-alerts-sheet';
+import { useCardScroll } from './use-card-scroll';
 
 export function AlertsScreen(): ReactNode {
   const { t } = useLingui();
@@ -29,48 +34,60 @@ export function AlertsScreen(): ReactNode {
   const { alertSettings } = useStores();
   const showToast = useShowToast();
   const bottomPadding = useBottomPadding();
+  const { scrollViewRef, scrollToCard } = useCardScroll();
   const parameters = useLocalSearchParams();
-  const [draft, setDraft] = useState(useAlertSettings());
+  const savedSettings = useAlertSettings();
+  const [draft, setDraft] = useState(savedSettings);
+  const [isSaved, setIsSaved] = useState(false);
   const [expandedPrayer, setExpandedPrayer] = useState<AlertPrayer | null>(
     ALERT_PRAYERS.find((prayer) => prayer === parameters.prayer) ?? 'fajr',
   );
 
-  function saveDraft(onSaved: () => void): void {
+  // Closing waits for the render in which `DiscardSheet` stops blocking it.
+  useEffect(() => {
+    if (isSaved) {
+      closeScreen();
+    }
+  }, [isSaved]);
+
+  function saveDraft(): void {
     if (alertSettings.updateState(draft)) {
       showToast({ icon: CheckCircleIcon, tone: 'primary', message: t`Your alerts are saved.` });
-      onSaved();
+      setIsSaved(true);
     }
   }
 
   return (
     <Screen>
       <ScreenHeader title={t`Prayer alerts`} />
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <AlertStatus testChannel={getAlertChannel(expandedPrayer ?? 'fajr', draft) ?? 'adhan'} />
-        <PrayerAlertList
-          alerts={draft.prayers}
-          expandedPrayer={expandedPrayer}
-          onExpand={setExpandedPrayer}
-          onChange={(prayers) => setDraft({ ...draft, prayers })}
-        />
-        {device.platform === 'ios' ? (
-          <IosAlertHelp />
-        ) : (
-          <AndroidAlertHelp
-            usesAlarmVolume={draft.usesAlarmVolume}
-            onChangeAlarmVolume={(usesAlarmVolume) => setDraft({ ...draft, usesAlarmVolume })}
+      <ScrollView ref={scrollViewRef}>
+        <ContentColumn>
+          <AlertStatus testChannel={getAlertChannel(expandedPrayer ?? 'fajr', draft) ?? 'adhan'} />
+          <PrayerAlertList
+            alerts={draft.prayers}
+            expandedPrayer={expandedPrayer}
+            onExpand={setExpandedPrayer}
+            onExpandedLayout={scrollToCard}
+            onChange={(prayers) => setDraft({ ...draft, prayers })}
           />
-        )}
-      </ScreenScrollView>
+          {device.platform === 'ios' ? (
+            <IosAlertHelp />
+          ) : (
+            <AndroidAlertHelp
+              usesAlarmVolume={draft.usesAlarmVolume}
+              onChangeAlarmVolume={(usesAlarmVolume) => setDraft({ ...draft, usesAlarmVolume })}
+            />
+          )}
+        </ContentColumn>
+      </ScrollView>
       <ContentColumn style={[styles.footer, bottomPadding]}>
-        <Button label={t`Save`} onPress={() => saveDraft(closeScreen)} />
+        <Button label={t`Save`} onPress={saveDraft} />
       </ContentColumn>
-      <UnsavedAlertsSheet draft={draft} onSave={saveDraft} />
+      <DiscardSheet hasUnsavedChanges={!areAlertSettingsEqual(draft, savedSettings)} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.sm },
   footer: { paddingTop: SPACING.sm },
 });

@@ -3,11 +3,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, Text } from '../../ui';
 
+interface ControlRowProps {
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+}
+
 /** A title beside round buttons, at the height of a plain `Row`. */
-export function ControlRow({ title, children }: { title: string; children: ReactNode }): ReactNode {
+export function ControlRow({ title, subtitle, children }: ControlRowProps): ReactNode {
   return (
     <View style={styles.row}>
-      <Text style={styles.title}>{title}</Text>
+      <View style={styles.label}>
+        <Text>{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
       {children}
     </View>
   );
@@ -23,5 +36,5 @@ const styles = StyleSheet.create({
     paddingEnd: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

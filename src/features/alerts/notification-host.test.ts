@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { saveAlert } from '../../../dev/scenarios/alerts';
+import { ALERT_SCENARIOS, saveAlert } from '../../../dev/scenarios/alerts';
 import { advanceTime, pressButton, renderApp } from '../../../test/support/render-app';
 import { returnToForeground } from '../../../test/support/runtime';
 
@@ -53,6 +53,12 @@ describe('an alert in the foreground', () => {
     await act(async () => playback.finishRecording());
 
     expect(screen.queryByRole('button', { name: 'Stop' })).toBeNull();
+  });
+
+  it('shows the alert’s text when the adhan cannot be played', async () => {
+    await deliverMaghribAlert(ALERT_SCENARIOS['alerts-adhan-failed']);
+
+    expect(screen.getByText('It’s time for Maghrib')).toBeVisible();
   });
 
   it('stays silent on a muted phone', async () => {

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   ALERT_MODES,
@@ -11,11 +11,15 @@ import {
   type PrayerAlert,
   PRE_ALERT_MINUTES,
 } from '../../domain/alerts';
+import { useFormatter } from '../../i18n';
 import { Banner, SegmentedControl, SelectRow, SPACING, Stepper } from '../../ui';
 import { AdhanPreview } from './adhan-preview';
 import { MODE_ICONS, MODE_NAMES } from './alert-modes';
 import { ControlRow } from './control-row';
 import { useDescribeOffset } from './use-describe-offset';
+
+// In a narrower window, four segments with icons do not fit on one line.
+const MIN_WIDTH_FOR_ICONS = 375;
 
 interface PrayerAlertFormProps {
   prayer: AlertPrayer;
@@ -25,6 +29,7 @@ interface PrayerAlertFormProps {
 
 export function PrayerAlertForm({ prayer, alert, onChange }: PrayerAlertFormProps): ReactNode {
   const { t } = useLingui();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   return (
     <View style={styles.form}>
       <View style={styles.inset}>
@@ -33,7 +38,7 @@ export function PrayerAlertForm({ prayer, alert, onChange }: PrayerAlertFormProp
           options={ALERT_MODES.map((mode) => ({
             value: mode,
             title: t(MODE_NAMES[mode]),
-            icon: MODE_ICONS[mode],
+            icon: hasIcons ? MODE_ICONS[mode] : undefined,
           }))}
           selectedValue={alert.mode}
           onSelect={(mode) => onChange({ ...alert, mode })}
@@ -47,6 +52,7 @@ export function PrayerAlertForm({ prayer, alert, onChange }: PrayerAlertFormProp
 
 function TimingFields({ prayer, alert, onChange }: PrayerAlertFormProps): ReactNode {
   const { t } = useLingui();
+  const { formatSignedNumber } = useFormatter();
   const describeOffset = useDescribeOffset();
   const fastWarning =
     prayer === 'fajr'
@@ -54,11 +60,11 @@ function TimingFields({ prayer, alert, onChange }: PrayerAlertFormProps): ReactN
       : t`This alert comes before Maghrib. If you are fasting, don’t break your fast on it.`;
   return (
     <>
-      <ControlRow title={t`Alert time`}>
+      <ControlRow title={t`Alert time`} subtitle={describeOffset(alert.offsetMinutes)}>
         <Stepper
           label={t`Alert time`}
           value={alert.offsetMinutes}
-          valueText={describeOffset(alert.offsetMinutes)}
+          valueText={formatSignedNumber(alert.offsetMinutes)}
           minimum={-MAX_OFFSET_MINUTES}
           maximum={MAX_OFFSET_MINUTES}
           onChange={(offsetMinutes) => onChange({ ...alert, offsetMinutes })}

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
 import { ClockTime, PRAYER_ICONS, useToday } from '../../components';
 import {
@@ -23,6 +23,8 @@ interface PrayerAlertListProps {
   alerts: AlertSettings['prayers'];
   expandedPrayer: AlertPrayer | null;
   onExpand: (prayer: AlertPrayer | null) => void;
+  /** `layout` is relative to the list. */
+  onExpandedLayout: (prayer: AlertPrayer, layout: LayoutRectangle) => void;
   onChange: (alerts: AlertSettings['prayers']) => void;
 }
 
@@ -31,6 +33,7 @@ export function PrayerAlertList({
   alerts,
   expandedPrayer,
   onExpand,
+  onExpandedLayout,
   onChange,
 }: PrayerAlertListProps): ReactNode {
   function startsCard(index: number): boolean {
@@ -41,7 +44,15 @@ export function PrayerAlertList({
   return (
     <View>
       {ALERT_PRAYERS.map((prayer, index) => (
-        <View key={prayer} style={index > 0 && startsCard(index) && styles.separated}>
+        <View
+          key={prayer}
+          onLayout={({ nativeEvent }) => {
+            if (prayer === expandedPrayer) {
+              onExpandedLayout(prayer, nativeEvent.layout);
+            }
+          }}
+          style={index > 0 && startsCard(index) && styles.separated}
+        >
           <GroupItem isFirst={startsCard(index)} isLast={startsCard(index + 1)}>
             <PrayerHeader
               prayer={prayer}

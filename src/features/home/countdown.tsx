@@ -30,12 +30,7 @@ export function Countdown({ period, fast }: Pick<HomeState, 'period' | 'fast'>):
 
   const duration = formatDuration(Math.ceil(totalSeconds / SECONDS_PER_MINUTE));
   return (
-    <View
-      accessible
-      role="timer"
-      aria-label={target.getLabel(duration)}
-      style={styles.countdown}
-    >
+    <View accessible role="timer" aria-label={target.getLabel(duration)} style={styles.countdown}>
       <Text variant="bodyLarge" font="medium" isCentered>
         {target.heading}
       </Text>

@@ -67,7 +67,12 @@ export function DayTimes({ now, today, period: { next }, fast }: HomeState): Rea
         <SwipeArea onSwipe={stepDate} testID="day-swipe">
           <View role="list" aria-label={t`Prayer times`} style={styles.list}>
             {listPrayerTimes(day).map((time) => (
-              <PrayerRow key={time.name} time={time} status={getStatus(time)} note={getNote(time)} />
+              <PrayerRow
+                key={time.name}
+                time={time}
+                status={getStatus(time)}
+                note={getNote(time)}
+              />
             ))}
           </View>
         </SwipeArea>

@@ -23,7 +23,11 @@ export function HomeScreen(): ReactNode {
       backdrop={
         <>
           <Sky period={skyPeriod} />
-          {fast ? <StarPattern color={BRAND_COLORS.gold} opacity={0.24} /> : <StarPattern color="white" opacity={0.1} />}
+          {fast ? (
+            <StarPattern color={BRAND_COLORS.gold} opacity={0.24} />
+          ) : (
+            <StarPattern color="white" opacity={0.1} />
+          )}
         </>
       }
       overscrollColor={SKIES[skyPeriod].colors[2]}
@@ -31,7 +35,7 @@ export function HomeScreen(): ReactNode {
         <>
           <HomeHeader today={today} />
           {fast && <RamadanHeading fast={fast} />}
-<Countdown period={period} fast={fast} />
+          <Countdown period={period} fast={fast} />
           <SunPath now={now} period={period} />
         </>
       }

@@ -79,32 +79,30 @@ function PrayerSummary({ time: { name, instant, day }, status, note }: PrayerRow
     isNext && t`next`,
   ];
   return (
-      <View
-        accessible
-        role="group"
-        aria-label={labelParts.filter(Boolean).join(', ')}
-        style={styles.summary}
-      >
-        <Icon
-          glyph={PRAYER_ICONS[name]}
-          color={textStyle.color}
-          weight={isNext ? 'fill' : 'regular'}
-        />
-        <Text variant="bodyLarge" {...textStyle}>
-          {prayerName}
-        </Text>
-        <View style={styles.note}>
-          {note !== undefined && (
-            <Text variant="micro" color={isNext ? 'primary' : 'accent'} numberOfLines={2}>
-              {note}
-            </Text>
-          )}
-        </View>
-        {isEstimated && (
-          <Icon glyph={ApproximateEqualsIcon} color="accent" size={ICON_SIZE.small} />
+    <View
+      accessible
+      role="group"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      style={styles.summary}
+    >
+      <Icon
+        glyph={PRAYER_ICONS[name]}
+        color={textStyle.color}
+        weight={isNext ? 'fill' : 'regular'}
+      />
+      <Text variant="bodyLarge" {...textStyle}>
+        {prayerName}
+      </Text>
+      <View style={[styles.spacer, note !== undefined && styles.note]}>
+        {note !== undefined && (
+          <Text variant="micro" color={isNext ? 'primary' : 'accent'}>
+            {note}
+          </Text>
         )}
-        <ClockTime instant={instant} timeZone={timeZone} variant="bodyLarge" {...textStyle} />
       </View>
+      {isEstimated && <Icon glyph={ApproximateEqualsIcon} color="accent" size={ICON_SIZE.small} />}
+      <ClockTime instant={instant} timeZone={timeZone} variant="bodyLarge" {...textStyle} />
+    </View>
   );
 }
 
@@ -123,5 +121,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingStart: SPACING.md,
     paddingEnd: SPACING.xs,
   },
-  note: { flex: 1, marginHorizontal: -SPACING.xs },
+  spacer: { flex: 1, marginHorizontal: -SPACING.xs },
+  note: { minWidth: SIZE.row },
 }));

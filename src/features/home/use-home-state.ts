@@ -1,7 +1,12 @@
 import { useMemo } from 'react';
 
 import { useNow } from '../../components';
-import { findPrayerPeriod, findRamadanFast, type PrayerPeriod, type RamadanFast } from '../../domain/prayer';
+import {
+  findPrayerPeriod,
+  findRamadanFast,
+  type PrayerPeriod,
+  type RamadanFast,
+} from '../../domain/prayer';
 import { getLocalDate, type IsoDate } from '../../domain/time';
 import { useSavedLocation, useSetting } from '../../storage';
 

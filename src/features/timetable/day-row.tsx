@@ -8,13 +8,17 @@ import { FRIDAY, getLocalMinuteOfDay, getWeekday } from '../../domain/time';
 import { getPrayerName, useFormatter } from '../../i18n';
 import { useSavedLocation, useSetting } from '../../storage';
 import { createStylesHook, Text, type TextProps } from '../../ui';
-import { MAX_TABLE_FONT_SCALE, TableRow } from './table-row';
+import { TableRow } from './table-row';
+import { useTableLayout } from './use-table-layout';
 
 const TEXT_STYLES = {
   today: { color: 'onPrimary', font: 'semibold' },
   friday: { color: 'primary', font: 'medium' },
   ordinary: { color: 'text', font: 'regular' },
 } satisfies Record<string, TextProps>;
+
+// Three times still fit on a line at this scale.
+const MAX_TABLE_FONT_SCALE = 1.5;
 
 interface DayRowProps extends Pick<ViewProps, 'onLayout'> {
   day: PrayerDay;
@@ -44,6 +48,7 @@ export const DayRow = memo(function DayRow(props: DayRowProps): ReactNode {
   const { formatDate, formatNumber, getShortWeekdayName, getTimeParts } = useFormatter();
   const { timeZone } = useSavedLocation();
   const styles = useStyles();
+  const { timeVariant } = useTableLayout();
   const label = useDayLabel(props);
   const dateFields = getDateFields(day.date, calendar, useSetting('prayer').hijriAdjustmentDays);
   const weekday = getWeekday(day.date);
@@ -51,7 +56,7 @@ export const DayRow = memo(function DayRow(props: DayRowProps): ReactNode {
   const kind = isToday ? 'today' : weekdayKind;
   const textProps: TextProps = {
     ...TEXT_STYLES[kind],
-    variant: 'caption',
+    variant: timeVariant,
     maxFontSizeMultiplier: MAX_TABLE_FONT_SCALE,
   };
   return (
@@ -63,7 +68,7 @@ export const DayRow = memo(function DayRow(props: DayRowProps): ReactNode {
       style={[styles.row, kind !== 'ordinary' && styles[kind]]}
       dateCell={
         <>
-          <Text {...textProps} font="semibold">
+          <Text {...textProps} variant="caption" font="semibold">
             {`${getShortWeekdayName(weekday)} ${formatNumber(dateFields.day)}`}
           </Text>
           <Text variant="micro" font="regular" color={isToday ? 'onPrimary' : 'textSecondary'}>

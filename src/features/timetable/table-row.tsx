@@ -1,24 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { PRAYER_TIME_NAMES, type PrayerTimeName } from '../../domain/prayer';
 import { SPACING } from '../../ui';
-
-/** Limits the table's text, so that three times always fit on a line. */
-export const MAX_TABLE_FONT_SCALE = 1.5;
-
-// The narrowest window in which six times fit on one line at the default text size.
-const MIN_SINGLE_LINE_WIDTH = 320;
+import { useTableLayout } from './use-table-layout';
 
 interface TableRowProps extends Omit<ViewProps, 'children'> {
   dateCell: ReactNode;
   renderTimeCell: (name: PrayerTimeName) => ReactNode;
 }
 
-/** The columns that the header and the days share. With large text, the times take two lines. */
+/** The columns that the header and the days share. */
 export function TableRow({ dateCell, renderTimeCell, style, ...props }: TableRowProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = width / fontScale >= MIN_SINGLE_LINE_WIDTH ? 6 : 3;
+  const { columnCount } = useTableLayout();
   return (
     <View style={[styles.row, style]} {...props}>
       <View style={styles.date}>{dateCell}</View>

@@ -14,9 +14,9 @@ async function playAdhan(
   playback: AdhanPlayback,
   signal: AbortSignal,
 ): Promise<void> {
-  function endPlayback(kind: 'stopped' | 'failed'): void {
+  function endPlayback(outcome: AdhanPlayback): void {
     if (!signal.aborted) {
-      stores.adhan.setState({ playback: { kind } });
+      stores.adhan.setState({ playback: outcome });
     }
   }
 
@@ -28,10 +28,13 @@ async function playAdhan(
   const releaseWakeLock = services.screenWake.acquireLock();
   try {
     await services.audio.playAdhan({ playsInSilentMode, signal });
-    endPlayback('stopped');
+    endPlayback({ kind: 'stopped' });
   } catch (error) {
     services.logger.logError('Playing the adhan failed', error);
-    endPlayback('failed');
+    // The system's notification was hidden, so an alert's text must stay on screen.
+    endPlayback(
+      playback.kind === 'alert' ? { ...playback, kind: 'alertFailed' } : { kind: 'previewFailed' },
+    );
   } finally {
     releaseWakeLock();
   }

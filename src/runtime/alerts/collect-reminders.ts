@@ -8,7 +8,11 @@ interface PlanInterval {
 }
 
 /** A source that throws counts as unreadable, so that it cannot stop the prayer alerts. */
-function readSource(source: ReminderSource, { now, horizon }: PlanInterval, logger: Logger): Reminder[] | null {
+function readSource(
+  source: ReminderSource,
+  { now, horizon }: PlanInterval,
+  logger: Logger,
+): Reminder[] | null {
   try {
     return source.listReminders(now, horizon);
   } catch (error) {

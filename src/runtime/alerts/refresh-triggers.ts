@@ -1,4 +1,4 @@
-import { type Settings, subscribeToForeground, type Stores } from '../../storage';
+import { type Settings, type Stores, subscribeToForeground } from '../../storage';
 import type { ReminderSource } from '../reminder-source';
 
 /** The settings that the time or the text of a notification depends on. */

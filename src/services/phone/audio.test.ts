@@ -1,4 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import { FakeLogger } from '../../../dev/stand-ins/fake-logger';
@@ -8,6 +7,8 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(),
   setAudioModeAsync: jest.fn(() => Promise.resolve()),
 }));
+
+jest.useFakeTimers();
 
 function requestPlayback() {
   const player = {
@@ -28,7 +29,7 @@ function requestPlayback() {
 
 async function startPlayback() {
   const playback = requestPlayback();
-  await waitFor(() => expect(playback.player.play).toHaveBeenCalled());
+  await jest.advanceTimersByTimeAsync(0);
   return { ...playback, emitStatus: playback.player.addListener.mock.lastCall[1] };
 }
 
@@ -66,6 +67,18 @@ it('plays nothing when the signal aborts while the audio mode is being set', asy
   await completion;
 
   expect(player.play).not.toHaveBeenCalled();
+});
+
+it.each([
+  [false, 1],
+  [true, 0],
+])('after 10 s with playing %s has released %i players', async (isPlaying, expectedCount) => {
+  const { player } = await startPlayback();
+  player.playing = isPlaying;
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(player.release).toHaveBeenCalledTimes(expectedCount);
 });
 
 it('rejects with the player’s error', async () => {

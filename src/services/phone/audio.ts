@@ -4,8 +4,17 @@ import adhanRecording from '../../../assets/sounds/adhan.m4a';
 import type { AudioService } from '../audio';
 import type { Logger } from '../logger';
 
+// The player reports no end if Android's ringer is muted or another app interrupts it.
+const IDLE_CHECK_INTERVAL_MS = 10_000;
+
 function playUntilStopped(player: AudioPlayer, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve, reject) => {
+  let intervalId: ReturnType<typeof setInterval> | undefined;
+  return new Promise<void>((resolve, reject) => {
+    intervalId = setInterval(() => {
+      if (!player.playing) {
+        resolve();
+      }
+    }, IDLE_CHECK_INTERVAL_MS);
     signal.addEventListener('abort', () => resolve());
     player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
       if (error) {
@@ -15,7 +24,7 @@ function playUntilStopped(player: AudioPlayer, signal: AbortSignal): Promise<voi
       }
     });
     player.play();
-  });
+  }).finally(() => clearInterval(intervalId));
 }
 
 export function createPhoneAudio(logger: Logger): AudioService {

@@ -4,7 +4,6 @@ import * as Notifications from 'expo-notifications';
 
 import { createAndroidChannels, listMutedAndroidChannels } from './notification-channels';
 
-
 const { NONE, LOW, HIGH } = Notifications.AndroidImportance;
 
 async function getCreatedChannel(id) {

@@ -1,7 +1,10 @@
 import '../../../test/support/mock-expo-notifications';
 
-import { createAndroidRequest, createIosRequest, parseSystemRequest } from './notification-requests';
-
+import {
+  createAndroidRequest,
+  createIosRequest,
+  parseSystemRequest,
+} from './notification-requests';
 
 const REQUEST = {
   id: 'reminder:0:visit',
@@ -31,9 +34,12 @@ it.each([
   expect([content.sound, content.vibrate]).toEqual([sound, pattern]);
 });
 
-it.each([createAndroidRequest, createIosRequest])('reads back the result of %p', (createRequest) => {
-  expect(parseSystemRequest(createRequest(REQUEST))).toEqual(REQUEST);
-});
+it.each([createAndroidRequest, createIosRequest])(
+  'reads back the result of %p',
+  (createRequest) => {
+    expect(parseSystemRequest(createRequest(REQUEST))).toEqual(REQUEST);
+  },
+);
 
 it('reads a request with no data as overdue', () => {
   const content = { title: null, body: null, data: null };

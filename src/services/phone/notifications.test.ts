@@ -6,7 +6,6 @@ import { Linking } from 'react-native';
 import { FakeLogger } from '../../../dev/stand-ins/fake-logger';
 import { createPhoneNotifications } from './notifications';
 
-
 const NOTIFICATION = {
   request: {
     identifier: 'notice',

@@ -1,10 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type {
-  AlertSettings,
-  DeliveryStatus,
-  NotificationRequest,
-} from '../../domain/alerts';
+import type { AlertSettings, DeliveryStatus, NotificationRequest } from '../../domain/alerts';
 import { createPersistedStore, type PersistedStore, type Persistence } from '../persisted-store';
 import { alertSettingsSchema } from './alert-settings-schema';
 
@@ -17,8 +13,8 @@ interface AlertCommands {
 }
 
 export type AdhanPlayback =
-  | { kind: 'stopped' | 'failed' | 'preview' }
-  | { kind: 'alert'; request: NotificationRequest };
+  | { kind: 'stopped' | 'preview' | 'previewFailed' }
+  | { kind: 'alert' | 'alertFailed'; request: NotificationRequest };
 
 /** Only `alertSettings` is persisted. */
 export interface AlertStores {
