@@ -1,3 +1,5 @@
+import '../../../test/support/stable-shared-values';
+
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
