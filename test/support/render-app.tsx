@@ -1,3 +1,5 @@
+import './stable-shared-values';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
@@ -5,7 +7,8 @@ import { createScenarioServices } from '../../dev/scenarios/scenario';
 import { AppProviders } from '../../src/runtime/app-providers';
 import { startRuntime } from './runtime';
 
-async function launchApp(services, initialUrl = '/') {
+/** Renders the real routes on `services`. Returns the runtime. */
+export async function launchApp(services, initialUrl = '/') {
   const runtime = startRuntime(services);
   renderRouter('src/app', {
     initialUrl,
