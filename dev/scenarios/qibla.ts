@@ -13,7 +13,7 @@ export function buildCompassScenario(motion: Partial<FakeMotion>): Scenario {
   };
 }
 
-export function buildMeccaScenario(location: Partial<FakeLocation>): Scenario {
+function buildMeccaScenario(location: Partial<FakeLocation>): Scenario {
   return {
     path: '/qibla',
     settings: { location: MECCA },

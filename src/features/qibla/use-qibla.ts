@@ -47,30 +47,30 @@ export function useQibla(): Qibla {
   const isVisible = useIsScreenVisible();
   const now = useNow(REFRESH_INTERVAL_MS);
   const [reading, setReading] = useState<PositionReading | null>(null);
+  const [isRequesting, setIsRequesting] = useState(false);
   const needsPrecisePosition = isNearKaaba(savedLocation);
 
   const readPosition = useCallback(
-    (options: { mayPrompt: boolean }) => {
-      void location.getPrecisePosition(options).then((result) => {
-        setReading({ result, instant: clock.getNow() });
-      });
+    async (options: { mayPrompt: boolean }) => {
+      const result = await location.getPrecisePosition(options);
+      setReading({ result, instant: clock.getNow() });
     },
     [clock, location],
   );
 
   useEffect(() => {
     if (needsPrecisePosition && isVisible) {
-      readPosition({ mayPrompt: false });
+      void readPosition({ mayPrompt: false });
     }
   }, [needsPrecisePosition, isVisible, now, readPosition]);
 
   return {
     state: needsPrecisePosition
-      ? getPreciseState(reading, now)
+      ? getPreciseState(isRequesting ? null : reading, now)
       : { status: 'found', direction: calculateQiblaDirection(savedLocation) },
     requestPosition: () => {
-      setReading(null);
-      readPosition({ mayPrompt: true });
+      setIsRequesting(true);
+      void readPosition({ mayPrompt: true }).then(() => setIsRequesting(false));
     },
   };
 }

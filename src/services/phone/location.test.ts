@@ -78,3 +78,43 @@ it('does not allow Android’s settings dialog in getPosition', async () => {
     mayShowUserSettingsDialog: false,
   });
 });
+
+describe('getPrecisePosition', () => {
+  it.each([
+    [8, 8],
+    [null, Infinity],
+  ])('reports an accuracy of %s as %d m', async (accuracy, accuracyMeters) => {
+    Location.getCurrentPositionAsync.mockResolvedValue({ coords: { ...CURRENT_POSITION, accuracy } });
+
+    expect(await service.getPrecisePosition({ mayPrompt: true })).toEqual({
+      status: 'found',
+      position: CURRENT_POSITION,
+      accuracyMeters,
+    });
+  });
+
+  it('requests high accuracy', async () => {
+    await service.getPrecisePosition({ mayPrompt: true });
+
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: true,
+    });
+  });
+
+  it('does not request the permission unless it may prompt', async () => {
+    await service.getPrecisePosition({ mayPrompt: false });
+
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  it('does not fall back to the last known position after the timeout', async () => {
+    Location.getCurrentPositionAsync.mockReturnValue(new Promise(jest.fn()));
+    Location.getLastKnownPositionAsync.mockResolvedValue({ coords: LAST_POSITION });
+
+    const result = service.getPrecisePosition({ mayPrompt: false });
+    await jest.advanceTimersByTimeAsync(25_000);
+
+    expect(await result).toEqual({ status: 'unavailable' });
+  });
+});
