@@ -4,6 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MoonRow } from '../../components/moon/moon-canvas';
 import { getDateFields } from '../../domain/calendar';
+import { clampNumber } from '../../domain/math';
 import type { IsoDate } from '../../domain/time';
 import { useFormatter } from '../../i18n';
 import { useSetting } from '../../storage';
@@ -11,12 +12,14 @@ import { createStylesHook, RADIUS, SIZE, SPACING, Text, Touchable, useTheme } fr
 import type { MoonDay } from './use-moon-days';
 
 const MOON_DIAMETER = 30;
+// Applies until the frame is measured.
+const MIN_SCREEN_WIDTH = 280;
 
 /** Returns the strip's width, and the largest odd number of touch targets that fit in it. */
 export function useStripLayout(): { width: number; dayCount: number } {
   const frame = useSafeAreaFrame();
-  const width = Math.min(frame.width, SIZE.maxContentWidth) - 2 * SIZE.screenMargin;
-  const sideDayCount = Math.max(Math.floor((width / SIZE.touchTarget - 1) / 2), 1);
+  const width = clampNumber(frame.width, MIN_SCREEN_WIDTH, SIZE.maxContentWidth) - 2 * SIZE.screenMargin;
+  const sideDayCount = Math.floor((width / SIZE.touchTarget - 1) / 2);
   return { width, dayCount: 2 * sideDayCount + 1 };
 }
 

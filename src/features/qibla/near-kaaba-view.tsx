@@ -1,18 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
 import { GpsFixIcon } from 'phosphor-react-native/src/icons/GpsFix';
 import { GpsSlashIcon } from 'phosphor-react-native/src/icons/GpsSlash';
-import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useOpenLink } from '../../components';
-import { Button, StatusView, useTheme } from '../../ui';
+import { Kaaba } from '../../components/qibla/kaaba';
+import { Button, type IconGlyph, StatusView, useTheme } from '../../ui';
 import type { QiblaState } from './use-qibla';
 
 interface NearKaabaViewProps {
   status: Exclude<QiblaState['status'], 'found'>;
   onRequestPosition: () => void;
 }
+
+const KaabaGlyph: IconGlyph = ({ size }) => <Kaaba size={Number(size)} />;
 
 /** Explains why there is no direction near the Kaaba, and how to get one. */
 export function NearKaabaView({ status, onRequestPosition }: NearKaabaViewProps): ReactNode {
@@ -23,7 +25,7 @@ export function NearKaabaView({ status, onRequestPosition }: NearKaabaViewProps)
   if (status === 'atKaaba') {
     return (
       <StatusView
-        icon={MosqueIcon}
+        icon={KaabaGlyph}
         title={t`You are at the Sacred Mosque`}
         message={t`Face the Kaaba itself, or follow the rows of worshippers. May Allah accept your prayer.`}
       />
