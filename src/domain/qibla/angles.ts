@@ -23,3 +23,8 @@ export function calculateTurn(fromDegrees: number, toDegrees: number): number {
   const difference = toDegrees - fromDegrees;
   return difference - DEGREES_PER_TURN * Math.round(difference / DEGREES_PER_TURN);
 }
+
+/** Adds whole turns to `degrees`, so that an animation from `previousDegrees` is the shortest. */
+export function unwrapDegrees(degrees: number, previousDegrees: number): number {
+  return previousDegrees + calculateTurn(previousDegrees, degrees);
+}

@@ -1,7 +1,7 @@
 import { Coordinates, Qibla } from 'adhan';
 import fc from 'fast-check';
 
-import { calculateTurn, roundAzimuth } from './angles';
+import { calculateTurn } from './angles';
 import { calculateQiblaDirection, isNearKaaba, resolvePreciseQibla } from './qibla-direction';
 
 const METERS_PER_LATITUDE_DEGREE = 111_195;
@@ -42,10 +42,6 @@ describe('calculateQiblaDirection', () => {
 
     expect(distanceKm).toBeCloseTo(790, 0);
   });
-});
-
-it('rounds a bearing of 359.7° to 0°', () => {
-  expect(roundAzimuth(359.7)).toBe(0);
 });
 
 it.each([

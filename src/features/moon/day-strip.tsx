@@ -18,7 +18,8 @@ const MIN_SCREEN_WIDTH = 280;
 /** Returns the strip's width, and the largest odd number of touch targets that fit in it. */
 export function useStripLayout(): { width: number; dayCount: number } {
   const frame = useSafeAreaFrame();
-  const width = clampNumber(frame.width, MIN_SCREEN_WIDTH, SIZE.maxContentWidth) - 2 * SIZE.screenMargin;
+  const width =
+    clampNumber(frame.width, MIN_SCREEN_WIDTH, SIZE.maxContentWidth) - 2 * SIZE.screenMargin;
   const sideDayCount = Math.floor((width / SIZE.touchTarget - 1) / 2);
   return { width, dayCount: 2 * sideDayCount + 1 };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import {
   type DerivedValue,
   type SharedValue,
@@ -8,7 +8,13 @@ import {
 } from 'react-native-reanimated';
 
 import { useIsScreenVisible, useNow } from '../../components';
-import { calculateGeomagneticField, calculateTurn, type QiblaDirection } from '../../domain/qibla';
+import {
+  calculateGeomagneticField,
+  calculateTurn,
+  type CompassReading,
+  type QiblaDirection,
+  unwrapDegrees,
+} from '../../domain/qibla';
 import { MS_PER_DAY } from '../../domain/time';
 import { useServices } from '../../services';
 import { type CompassGuidance, INITIAL_GUIDANCE, startCompass } from './start-compass';
@@ -32,28 +38,28 @@ export function useCompass({ position, bearingDegrees }: QiblaDirection): Compas
   const isVisible = useIsScreenVisible();
   const day = useNow(MS_PER_DAY);
   const [guidance, setGuidance] = useState(INITIAL_GUIDANCE);
+  const targetHeading = useRef(0);
   const headingDegrees = useSharedValue(0);
   const pitchDegrees = useSharedValue(0);
   const offsetDegrees = useDerivedValue(() => calculateTurn(headingDegrees.get(), bearingDegrees));
   const expectedField = useMemo(() => calculateGeomagneticField(position, day), [position, day]);
   const getTarget = useEffectEvent(() => ({ bearingDegrees, expectedField }));
+  const animateToReading = useEffectEvent((reading: CompassReading) => {
+    targetHeading.current = unwrapDegrees(reading.headingDegrees, targetHeading.current);
+    headingDegrees.set(withSpring(targetHeading.current, SPRING));
+    pitchDegrees.set(withSpring(reading.pitchDegrees, SPRING));
+  });
 
   useEffect(() => {
     if (!isVisible) {
       return;
     }
-    // Unwrapped from the displayed value, so that the animation takes the shorter rotation.
-    let unwrappedDegrees = headingDegrees.get();
     return startCompass(services, {
       getTarget: () => getTarget(),
+      onReading: (reading) => animateToReading(reading),
       onGuidanceChange: setGuidance,
-      onReading: (reading) => {
-        unwrappedDegrees += calculateTurn(unwrappedDegrees, reading.headingDegrees);
-        headingDegrees.set(withSpring(unwrappedDegrees, SPRING));
-        pitchDegrees.set(withSpring(reading.pitchDegrees, SPRING));
-      },
     });
-  }, [services, isVisible, headingDegrees, pitchDegrees]);
+  }, [services, isVisible]);
 
   return { ...guidance, headingDegrees, pitchDegrees, offsetDegrees };
 }
