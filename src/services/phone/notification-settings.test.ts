@@ -1,3 +1,5 @@
+import '../../../test/support/mock-expo-notifications';
+
 import { Linking } from 'react-native';
 
 import { openAndroidSettings } from './notification-settings';
