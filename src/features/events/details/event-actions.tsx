@@ -5,6 +5,7 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { CardPair } from '../../../components';
 import { useSheetState } from '../../../components/events';
@@ -12,7 +13,15 @@ import type { EditScope, Occurrence } from '../../../domain/events';
 import { useFormatter } from '../../../i18n';
 import { describeRecurrence } from '../../../i18n/events';
 import { useSetting } from '../../../storage';
-import { Button, ContentColumn, LinkRow, RowGroup, Sheet, useBottomPadding } from '../../../ui';
+import {
+  Button,
+  ContentColumn,
+  LinkRow,
+  RowGroup,
+  Sheet,
+  SPACING,
+  useBottomPadding,
+} from '../../../ui';
 
 type EventAction = 'edit' | 'delete';
 
@@ -52,7 +61,7 @@ export function EventActions({
   }
 
   return (
-    <ContentColumn style={bottomPadding}>
+    <ContentColumn style={[styles.footer, bottomPadding]}>
       <CardPair>
         <Button
           label={t`Edit`}
@@ -91,3 +100,7 @@ export function EventActions({
     </ContentColumn>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.md },
+});

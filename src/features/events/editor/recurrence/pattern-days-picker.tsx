@@ -1,16 +1,21 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useFirstWeekday } from '../../../../components';
 import { listWeekdays } from '../../../../domain/calendar';
 import {
   LAST_ORDINAL,
   type RecurrencePattern,
+  WEEKDAY_ORDINALS,
   type WeekdayOrdinal,
 } from '../../../../domain/events';
 import { DAYS_PER_WEEK, type Weekday } from '../../../../domain/time';
 import { useFormatter } from '../../../../i18n';
 import { OptionGrid } from '../option-grid';
+
+// Seven touch targets need this screen width at the default text size.
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 interface PatternDaysPickerProps {
   pattern: RecurrencePattern;
@@ -29,13 +34,15 @@ function toggleWeekday(weekdays: Weekday[], weekday: Weekday): Weekday[] {
 export function PatternDaysPicker({ pattern, onChange }: PatternDaysPickerProps): ReactNode {
   const { t } = useLingui();
   const { getShortWeekdayName, getWeekdayName } = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const rowCount = width >= MIN_SINGLE_ROW_WIDTH * fontScale ? 1 : 2;
   const weekdayGrid = {
     options: listWeekdays(useFirstWeekday()).map((value) => ({
       value,
       title: getShortWeekdayName(value),
       label: getWeekdayName(value),
     })),
-    columnCount: DAYS_PER_WEEK,
+    columnCount: Math.ceil(DAYS_PER_WEEK / rowCount),
     testID: 'weekday',
   };
   if (pattern.frequency === 'weekly') {
@@ -65,7 +72,7 @@ export function PatternDaysPicker({ pattern, onChange }: PatternDaysPickerProps)
           { value: 4, title: t`Fourth` },
           { value: LAST_ORDINAL, title: t`Last` },
         ]}
-        columnCount={5}
+        columnCount={Math.ceil(WEEKDAY_ORDINALS.length / rowCount)}
         selectedValues={[pattern.ordinal]}
         onSelect={(ordinal) => onChange({ ...pattern, ordinal })}
         testID="ordinal"
