@@ -27,6 +27,16 @@ export function getOverlapStart({ occurrence, otherOccurrence }: Conflict): numb
   return Math.max(occurrence.startWallMinute, otherOccurrence.startWallMinute);
 }
 
+/** Returns a fixed time that contains every one of a prayer-relative event's `occurrences`. */
+function getBoundingTime(occurrences: Occurrence[], durationMinutes: number): EventTime {
+  const startMinutes = occurrences.map(
+    ({ date, startWallMinute }) => startWallMinute - convertToEpochDay(date) * MINUTES_PER_DAY,
+  );
+  const startMinuteOfDay = Math.min(...startMinutes);
+  const spreadMinutes = Math.max(...startMinutes) - startMinuteOfDay;
+  return { kind: 'fixed', startMinuteOfDay, durationMinutes: spreadMinutes + durationMinutes };
+}
+
 /** Returns false if the two times overlap on no pair of dates, which spares the expansion. */
 function canTimesOverlap(first: EventTime, second: EventTime): boolean {
   if (first.kind !== 'fixed' || second.kind !== 'fixed') {
@@ -87,8 +97,12 @@ export function findConflicts(
     return [];
   }
   const range = { firstDay, lastDay: Math.min(lastDay, getWallDay(lastOccurrence.endWallMinute)) };
+  const boundingTime =
+    event.time.kind === 'prayer'
+      ? getBoundingTime(occurrences, event.time.durationMinutes)
+      : event.time;
   return storedEvents
-    .filter(({ id, time }) => id !== event.id && canTimesOverlap(event.time, time))
+    .filter(({ id, time }) => id !== event.id && canTimesOverlap(boundingTime, time))
     .flatMap((otherEvent) => findConflict(occurrences, otherEvent, range, context) ?? [])
     .sort((first, second) => getOverlapStart(first) - getOverlapStart(second));
 }
