@@ -18,7 +18,7 @@ function useUpdatedText(updatedAt: Date): string {
   const updatedDate = getLocalDate(updatedAt, timeZone);
   const date = formatDate(updatedDate, useSetting('primaryCalendar'));
   const time = formatTime(updatedAt, timeZone);
-  return updatedDate === today ? t`Updated at ${time}` : t`Updated on ${date} at ${time}`;
+  return updatedDate === today ? t`Updated at ${time}` : t`Updated ${date}, ${time}`;
 }
 
 interface FeedHeaderProps {

@@ -30,7 +30,7 @@ it('shows the cache and its time before the server answers', async () => {
 
   await restartApp(runtime, '/football');
 
-  expect(screen.getByText('Updated on 10 Sha’ban at 1:42 PM')).toBeVisible();
+  expect(screen.getByText('Updated 10 Sha’ban, 1:42 PM')).toBeVisible();
 });
 
 it.each([
