@@ -17,7 +17,7 @@ import { planRenewalNotice, type RenewalNotice } from './renewal-notice';
 export const NOTIFICATION_CAPACITY = { ios: 64, android: 400 };
 
 const HORIZON_DAYS = 60;
-const PRIORITY_DAYS = 7;
+export const PRIORITY_DAYS = 7;
 // From yesterday, whose Isha can be after midnight, to a whole day beyond the horizon.
 const CALCULATED_DAY_COUNT = HORIZON_DAYS + 4;
 
@@ -101,8 +101,9 @@ function rankCandidates(candidates: Candidate[], now: Date, horizon: Date): Cand
     return candidate.instant.getTime() <= horizon.getTime() ? 'later' : null;
   }
 
+  const priorities = candidates.map(getPriority);
   return PRIORITIES.flatMap((priority) =>
-    candidates.filter((candidate) => getPriority(candidate) === priority),
+    candidates.filter((_, index) => priorities[index] === priority),
   );
 }
 

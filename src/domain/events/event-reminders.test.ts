@@ -8,7 +8,9 @@ const NOW = new Date('2027-01-18T09:30+03:00');
 const END = new Date('2027-01-20T09:30+03:00');
 
 function listInstants(event, context = buildContext()) {
-  return listEventReminders([event], NOW, END, context).map(({ instant }) => instant);
+  return listEventReminders([event], { now: NOW, end: END, capacity: 64 }, context).map(
+    ({ instant }) => instant,
+  );
 }
 
 it('omits a reminder in the past', () => {
@@ -69,5 +71,21 @@ it.each([
 
   expect(listInstants(event, buildContext({ location: OSLO }))).toEqual([
     new Date(expectedInstant),
+  ]);
+});
+
+it('lists only the soonest reminders if those of the next 7 days fill the capacity', () => {
+  const event = buildSeries('2020-01-01', { frequency: 'daily' }, { reminderMinutes: [0, 15] });
+
+  const reminders = listEventReminders(
+    [UMRAH_TRIP, event],
+    { now: NOW, end: END, capacity: 3 },
+    buildContext(),
+  );
+
+  expect(reminders.map(({ instant }) => instant)).toEqual([
+    new Date('2027-01-18T09:45+03:00'),
+    new Date('2027-01-18T10:00+03:00'),
+    new Date('2027-01-19T09:45+03:00'),
   ]);
 });

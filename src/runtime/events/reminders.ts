@@ -1,3 +1,4 @@
+import { NOTIFICATION_CAPACITY } from '../../domain/alerts';
 import { getOccurrenceKey, getOccurrencePath, listEventReminders } from '../../domain/events';
 import { createFormatter } from '../../i18n';
 import { describeEventReminder } from '../../i18n/events';
@@ -5,7 +6,11 @@ import { getExpansionContext } from '../../storage';
 import type { Reminder, ReminderSource } from '../reminder-source';
 import type { RuntimeContext } from '../runtime-context';
 
-export function createEventReminderSource({ stores, i18n }: RuntimeContext): ReminderSource {
+export function createEventReminderSource({
+  services,
+  stores,
+  i18n,
+}: RuntimeContext): ReminderSource {
   function listReminders(now: Date, end: Date): Reminder[] | null {
     // A load of several pages finishes later, and then notifies the subscribers.
     void stores.organizer.loadRecords();
@@ -16,7 +21,8 @@ export function createEventReminderSource({ stores, i18n }: RuntimeContext): Rem
     }
     const settings = stores.settings.getState();
     const formatter = createFormatter(i18n, settings);
-    return listEventReminders(events, now, end, context).map((reminder) => {
+    const capacity = NOTIFICATION_CAPACITY[services.device.platform];
+    return listEventReminders(events, { now, end, capacity }, context).map((reminder) => {
       const { occurrence, minutesBefore, instant } = reminder;
       return {
         id: `event:${getOccurrenceKey(occurrence)}:${minutesBefore}`,

@@ -2,24 +2,11 @@ import { openDatabaseSync } from 'expo-sqlite';
 
 import { FAMILY_VISIT, UMRAH_TRIP } from '../../../dev/scenarios/sample-events';
 import { FakeLogger } from '../../../dev/stand-ins/fake-logger';
-import { createSqlClient } from '../../../dev/stand-ins/sql-engine';
+import { createMockConnection } from '../../../test/support/mock-sqlite-connection';
 import { createOrganizerStore } from '../../storage/organizer/organizer-store';
 import { createPhoneDatabase } from './database';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseSync: jest.fn() }));
-
-/** The part of `SQLiteDatabase` that Drizzle's driver calls, on real SQLite. */
-function createMockConnection() {
-  const client = createSqlClient(null);
-  return {
-    prepareSync: (source) => ({
-      executeSync: (parameters) => ({ changes: client.run(source, parameters).getRowsModified() }),
-      executeForRawResultSync: (parameters) => ({
-        getAllSync: () => client.exec(source, parameters)[0]?.values ?? [],
-      }),
-    }),
-  };
-}
 
 function createPhoneStore() {
   return createOrganizerStore({ database: createPhoneDatabase(), logger: new FakeLogger() });

@@ -1,0 +1,114 @@
+import { parseArgs } from 'node:util';
+
+import { type Browser, chromium, type Page } from '@playwright/test';
+
+import { createRange, getElement } from '../../src/domain/math';
+import { getLaunchOptions } from '../chromium';
+import { startPreviewServer } from '../preview-server';
+import { type Interaction, INTERACTIONS } from './interactions';
+import { waitUntilSettled } from './scenario-page';
+
+declare global {
+  interface Window {
+    /** From the last input to the end of the main thread's work on the next frame. */
+    responseMs: Promise<number>;
+  }
+}
+
+/** Durations by interaction name. */
+type Timings = Map<string, number>;
+
+const { values: options } = parseArgs({
+  options: {
+    events: { type: 'string', default: '0,1000,10000' },
+    runs: { type: 'string', default: '3' },
+    throttling: { type: 'string', default: '4' },
+  },
+});
+
+// Runs in the page. A task posted from an animation frame runs once that frame is painted.
+const TIMER_SCRIPT = `
+  const measureUntilFrame = (startMs) => new Promise((resolve) => requestAnimationFrame(() => {
+    scheduler.postTask(() => resolve(performance.now() - startMs), { priority: 'user-blocking' });
+  }));
+  for (const type of ['click', 'input']) {
+    addEventListener(type, () => { window.responseMs = measureUntilFrame(performance.now()); }, true);
+  }
+  window.responseMs = new Promise((resolve) => {
+    new MutationObserver((_, observer) => {
+      if (document.querySelector('[role=timer]')) {
+        observer.disconnect();
+        resolve(measureUntilFrame(performance.getEntriesByName('launch')[0].startTime));
+      }
+    }).observe(document, { childList: true, subtree: true });
+  });`;
+
+async function measureInteraction(
+  page: Page,
+  { locateControl, text }: Interaction,
+): Promise<number> {
+  const control = locateControl(page)
+    .and(page.locator(':not([aria-hidden=true] *)'))
+    .filter({ visible: true })
+    .first();
+  await control.scrollIntoViewIfNeeded();
+  await waitUntilSettled(page);
+  await (text === undefined ? control.dispatchEvent('click') : control.fill(text));
+  return page.evaluate(() => window.responseMs);
+}
+
+async function measureSession(browser: Browser, url: string): Promise<Timings> {
+  const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: Number(options.throttling) });
+  await page.addInitScript(TIMER_SCRIPT);
+  await page.goto(url);
+  const timings: Timings = new Map([
+    ['Launch to Home', await page.evaluate(() => window.responseMs)],
+  ]);
+  for (const interaction of INTERACTIONS) {
+    const durationMs = await measureInteraction(page, interaction);
+    if (interaction.name !== undefined) {
+      timings.set(interaction.name, durationMs);
+    }
+  }
+  await page.close();
+  return timings;
+}
+
+function getMedianMs(sessions: Timings[], name: string): number {
+  const durations = sessions.flatMap((timings) => timings.get(name) ?? []);
+  return getElement(
+    durations.sort((first, second) => first - second),
+    Math.floor(durations.length / 2),
+  );
+}
+
+async function printReport(): Promise<void> {
+  const server = await startPreviewServer();
+  const browser = await chromium.launch(getLaunchOptions());
+  const report: Record<string, Record<string, number>> = {};
+  try {
+    for (const eventCount of options.events.split(',')) {
+      const sessions: Timings[] = [];
+      for (const runIndex of createRange(Number(options.runs))) {
+        sessions[runIndex] = await measureSession(
+          browser,
+          `${server.url}/?scenario=home-dhuhr&eventCount=${eventCount}`,
+        );
+      }
+      for (const name of getElement(sessions, 0).keys()) {
+        report[name] = {
+          ...report[name],
+          [`${eventCount} events, ms`]: Math.round(getMedianMs(sessions, name)),
+        };
+      }
+    }
+  } finally {
+    console.table(report);
+    await browser.close();
+    await server.close();
+  }
+}
+
+void printReport();
