@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Card, createStylesHook, Row, RowGroup, SPACING, Text } from '../ui';
 
-const MAX_COLUMN_FONT_SCALE = 1.3;
+const MAX_COLUMN_FONT_SCALE = 1.2;
+// The screen width that each value needs to fit on one line as a headline.
+const MIN_HEADLINE_WIDTH = 120;
 
 interface Statistic {
   label: string;
@@ -14,6 +17,7 @@ interface Statistic {
 export function StatisticsCard({ statistics }: { statistics: Statistic[] }): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useSafeAreaFrame().width / statistics.length < MIN_HEADLINE_WIDTH * fontScale;
   if (fontScale > MAX_COLUMN_FONT_SCALE) {
     return (
       <RowGroup>
@@ -37,7 +41,7 @@ export function StatisticsCard({ statistics }: { statistics: Statistic[] }): Rea
           aria-label={`${label}: ${value}`}
           style={[styles.column, index > 0 && styles.divided]}
         >
-          <Text variant="headline" isCentered>
+          <Text variant={isNarrow ? 'body' : 'headline'} font="semibold" isCentered>
             {value}
           </Text>
           <Text variant="caption" color="textSecondary" isCentered>

@@ -73,7 +73,9 @@ describe('the heading', () => {
   });
 
   it('is null as soon as the field is zero', () => {
-    expect(readSamples([simulateHeading(0), simulateField({ intensityMicroteslas: 0 })])).toBeNull();
+    expect(
+      readSamples([simulateHeading(0), simulateField({ intensityMicroteslas: 0 })]),
+    ).toBeNull();
   });
 });
 

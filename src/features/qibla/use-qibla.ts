@@ -51,10 +51,10 @@ export function useQibla(): Qibla {
   const needsPrecisePosition = isNearKaaba(savedLocation);
 
   const readPosition = useCallback(
-    async (options: { mayPrompt: boolean }) => {
-      const result = await location.getPrecisePosition(options);
-      setReading({ result, instant: clock.getNow() });
-    },
+    (options: { mayPrompt: boolean }) =>
+      location
+        .getPrecisePosition(options)
+        .then((result) => setReading({ result, instant: clock.getNow() })),
     [clock, location],
   );
 

@@ -84,7 +84,9 @@ describe('getPrecisePosition', () => {
     [8, 8],
     [null, Infinity],
   ])('reports an accuracy of %s as %d m', async (accuracy, accuracyMeters) => {
-    Location.getCurrentPositionAsync.mockResolvedValue({ coords: { ...CURRENT_POSITION, accuracy } });
+    Location.getCurrentPositionAsync.mockResolvedValue({
+      coords: { ...CURRENT_POSITION, accuracy },
+    });
 
     expect(await service.getPrecisePosition({ mayPrompt: true })).toEqual({
       status: 'found',
