@@ -1,5 +1,6 @@
-import type { PickResult, TextFile } from '../../src/services';
+import type { PickResult } from '../../src/services';
 import type { FakeServices } from '../stand-ins';
+import { downloadFile } from './download-file';
 
 function chooseFile(): Promise<File | undefined> {
   return new Promise((resolve) => {
@@ -21,17 +22,8 @@ async function pickTextFile(maxBytes: number): Promise<PickResult> {
     : { status: 'picked', file: { name: file.name, text: await file.text() } };
 }
 
-function downloadTextFile({ name, text }: TextFile, mimeType: string): Promise<void> {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-  link.download = name;
-  link.click();
-  URL.revokeObjectURL(link.href);
-  return Promise.resolve();
-}
-
 /** The browser's file chooser stands in for the document picker, and a download for the share sheet. */
 export function connectBrowserFiles({ files }: FakeServices): void {
   files.pickTextFile = pickTextFile;
-  files.shareTextFile = downloadTextFile;
+  files.shareTextFile = ({ name, text }, type) => downloadFile(new File([text], name, { type }));
 }

@@ -32,7 +32,7 @@ export function listEvents(entries) {
   return [entries].flat().flatMap(({ events = [] }) => events);
 }
 
-export function listOccurrences(entries, lastDate = '2045-12-31') {
+function listOccurrences(entries, lastDate = '2045-12-31') {
   return expandOccurrences(listEvents(entries), '1990-01-01', lastDate, buildExpansionContext());
 }
 

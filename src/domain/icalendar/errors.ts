@@ -1,5 +1,6 @@
 /** Why a whole file is refused. */
-export type CalendarFileProblem = 'notCalendar' | 'truncatedCalendar' | 'tooManyEvents';
+export type CalendarFileProblem =
+  'notCalendar' | 'truncatedCalendar' | 'emptyCalendar' | 'tooManyEvents';
 
 /** Why one event of a file is not imported. */
 export type SkipReason =

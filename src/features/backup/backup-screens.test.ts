@@ -6,6 +6,7 @@ import {
   buildPickScenario,
 } from '../../../dev/scenarios/backup';
 import { buildCalendarText } from '../../../dev/scenarios/sample-calendars';
+import { buildEvent } from '../../../dev/scenarios/sample-events';
 import {
   advanceTime,
   pressButton,
@@ -47,6 +48,23 @@ describe('backup', () => {
     await pressButton('Save a backup');
 
     expect(screen.getByText(/^The file couldn’t be created/)).toBeVisible();
+  });
+
+  it('is refused if it would be too large to restore', async () => {
+    // 900 notes of 60,000 bytes are 54 MB.
+    const notes = 'ﷺ'.repeat(20_000);
+    const events = Array.from({ length: 900 }, (_, index) =>
+      buildEvent({ id: `${index}`, notes, start: { year: 2020, month: 1, day: 1 } }),
+    );
+    const runtime = await renderApp({
+      path: '/backup',
+      seedStores: ({ organizer }) => organizer.saveChanges({ events }),
+    });
+    await advanceTime(runtime, 100);
+
+    await pressButton('Save a backup');
+
+    expect(screen.getByText(/^This backup would be too large/)).toBeVisible();
   });
 
   it('is disabled while the database cannot be opened', async () => {
@@ -137,12 +155,35 @@ describe('import', () => {
     expect(countEvents(runtime)).toBe(4 + 5);
   });
 
-  it('keeps the preview after a failed write', async () => {
+  it('opens the calendar afterwards', async () => {
+    await pressAndCompleteJob(await renderWithFile(PREVIEW), 'Add 4 events');
+
+    await pressButton('Open the calendar');
+
+    expect(screen.getByRole('tab', { name: 'Calendar' })).toBeSelected();
+  });
+
+  it('says so when leaving the screen stops it', async () => {
+    const runtime = await renderWithFile(PREVIEW);
+    await pressButton('Add 4 events');
+
+    await pressAndCompleteJob(runtime, 'Back');
+
+    expect(screen.getByText(/^The import was stopped/)).toBeVisible();
+  });
+
+  it('reports a failed write', async () => {
     const runtime = await renderWithFile(BACKUP_SCENARIOS['backup-import-failed']);
 
     await pressAndCompleteJob(runtime, 'Add 4 events');
 
     expect(screen.getByText(/^Not every event could be saved/)).toBeVisible();
+  });
+
+  it('says that a calendar has no events', async () => {
+    await renderWithFile(BACKUP_SCENARIOS['backup-import-empty']);
+
+    expect(screen.getByRole('heading', { name: 'This file has no events' })).toBeVisible();
   });
 
   it('shows progress while it reads the file', async () => {

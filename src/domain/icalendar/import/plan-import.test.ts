@@ -17,6 +17,8 @@ describe('the file', () => {
   it.each([
     ['a byte order mark', `\uFEFF${VISIT_TEXT}`],
     ['LF line endings', VISIT_TEXT.replaceAll('\r\n', '\n')],
+    ['CR line endings', VISIT_TEXT.replaceAll('\r\n', '\r')],
+    ['trailing spaces', VISIT_TEXT.replaceAll('\r\n', '  \r\n')],
     ['no final line ending', VISIT_TEXT.trim()],
     ['a folded line', VISIT_TEXT.replace('T0900', 'T09\r\n 00')],
     ['lowercase names', VISIT_TEXT.replace(/^[A-Z]+:(V[A-Z]+)?/gm, (name) => name.toLowerCase())],

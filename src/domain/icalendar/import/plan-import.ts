@@ -64,7 +64,7 @@ function convertGroup(
   return sources.map(convertSource);
 }
 
-export function countAddedEvents(entries: ImportEntry[]): number {
+function countAddedEvents(entries: ImportEntry[]): number {
   return entries.reduce(
     (sum, entry) => sum + (entry.status === 'added' ? entry.events.length : 0),
     0,

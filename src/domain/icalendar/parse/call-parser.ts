@@ -6,6 +6,10 @@ import type { JcalComponent } from '../jcal';
 // ical.js drops whatever follows the seconds, and would read 090000+0100 as a floating time.
 const TIME_SUFFIX_PATTERN = /\nDT(?:START|END).*:\d{8}T\d{6}[^Z\s].*/;
 
+// Trailing spaces belong to the value of a text property, and are a mistake in any of these.
+const PADDED_LINE_PATTERN =
+  /^((?:BEGIN|END|DT|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID|TRIGGER|TZ).*\S)[ \t]+(?=\r?\n\S)/gim;
+
 /** Runs an ical.js call, which reports bad input with `Error`, `TypeError` or `ParserError`. */
 export function callParser<Result>(parseInput: () => Result): Result {
   try {
@@ -20,7 +24,7 @@ export function parseComponent(text: string): JcalComponent {
   if (invalidLine !== undefined) {
     throw new SkippedEventError('malformed', `only Z may follow a time, received "${invalidLine}"`);
   }
-  return callParser(() => ICAL.parse(text) as JcalComponent);
+  return callParser(() => ICAL.parse(text.replace(PADDED_LINE_PATTERN, '$1')) as JcalComponent);
 }
 
 export function parseDuration(value: unknown): InstanceType<typeof ICAL.Duration> {

@@ -25,7 +25,9 @@ export function assertEventCount(eventCount: number): void {
  * Returns the text of each top-level component. Parsing them one at a time keeps one malformed
  * event from failing the file, and lets the caller report progress.
  */
-export function splitComponents(text: string): ComponentTexts {
+export function splitComponents(fileText: string): ComponentTexts {
+  // A lone CR ends a line only in a file that has no other line ending.
+  const text = fileText.includes('\n') ? fileText : fileText.replaceAll('\r', '\n');
   if (!CALENDAR_START_PATTERN.test(text)) {
     throw new CalendarFileError('notCalendar', 'text must start with BEGIN:VCALENDAR');
   }

@@ -10,7 +10,7 @@ import { ExportEventsSheet } from './export-events-sheet';
 export function ExportAllRow(): ReactNode {
   const { t } = useLingui();
   const [isOpen, setIsOpen] = useState(false);
-  const { events } = useOrganizer();
+  const { events, status } = useOrganizer();
   const today = useToday(usePhoneTimeZone());
   const title = t`Export all events`;
   if (events.length === 0) {
@@ -19,7 +19,7 @@ export function ExportAllRow(): ReactNode {
         icon={ExportIcon}
         iconColor="textSecondary"
         title={title}
-        subtitle={t`No events to export`}
+        subtitle={status === 'ready' ? t`No events to export` : undefined}
       />
     );
   }

@@ -41,6 +41,11 @@ export function useProblemText(problem: FileProblem): { title: string; message: 
         title: t`This calendar file is incomplete`,
         message: t`Its end is missing, so nothing was imported. Export or download it again.`,
       };
+    case 'emptyCalendar':
+      return {
+        title: t`This file has no events`,
+        message: t`If your export has several ICS files, choose another one.`,
+      };
     case 'notBackup':
       return {
         title: t`This isn’t a backup from this app`,
@@ -49,7 +54,7 @@ export function useProblemText(problem: FileProblem): { title: string; message: 
     case 'truncatedBackup':
       return {
         title: t`This backup is incomplete`,
-        message: t`Part of the file is missing, so nothing was changed. Copy or download it again.`,
+        message: t`Part of the file is missing or garbled, so nothing was changed. Copy or download it again.`,
       };
     case 'newerBackup':
       return {

@@ -32,7 +32,7 @@ export function SummaryCard({ title, message, counts, children }: SummaryCardPro
       <View style={styles.counts}>
         {counts.map(({ label, count }) => (
           <Card key={label} accessible style={styles.count}>
-            <Text variant="headline" color="accent" isCentered>
+            <Text variant="headline" isCentered>
               {count === null ? '–' : formatNumber(count)}
             </Text>
             <Text variant="caption" isCentered>

@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import type { ImportEntry } from '../../../domain/icalendar';
@@ -26,7 +27,7 @@ export function ImportPreview({ groups, fileName }: ImportPreviewProps): ReactNo
   const { organizer } = useStores();
   const showToast = useShowToast();
   const { progress, startJob } = useJobRunner();
-  const [status, setStatus] = useState<'idle' | 'saving' | 'saved' | 'failed'>('idle');
+  const [status, setStatus] = useState<'idle' | 'saving' | 'saved'>('idle');
   const sections = useMemo(() => createSections(groups), [groups]);
   const eventCount = sections.exact.length + sections.changed.length;
   const eventText = formatNumber(eventCount);
@@ -34,12 +35,15 @@ export function ImportPreview({ groups, fileName }: ImportPreviewProps): ReactNo
   async function saveEvents(): Promise<void> {
     setStatus('saving');
     const isSaved = await startJob(saveImport(organizer, groups));
+    setStatus(isSaved ? 'saved' : 'idle');
     if (isSaved === null) {
       // Leaving the screen cancels the job, possibly after some of its transactions.
       const message = t`The import was stopped. Import the file again to add the rest.`;
-      showToast({ icon: CalendarPlusIcon, message });
+      showToast({ icon: WarningCircleIcon, message });
+    } else if (!isSaved) {
+      const message = t`Not every event could be saved. Make sure your phone has free space, then try again.`;
+      showToast({ icon: WarningCircleIcon, tone: 'danger', message });
     }
-    setStatus(isSaved ? 'saved' : 'failed');
   }
 
   if (status === 'saving') {
@@ -55,11 +59,10 @@ export function ImportPreview({ groups, fileName }: ImportPreviewProps): ReactNo
       />
     );
   }
-  const errorMessage = t`Not every event could be saved. Make sure your phone has free space, then try again.`;
   return (
     <>
       <PreviewList sections={sections} fileName={fileName} />
-      <ActionFooter errorMessage={status === 'failed' ? errorMessage : undefined}>
+      <ActionFooter>
         {eventCount === 0 ? (
           <Button label={t`Done`} variant="secondary" onPress={closeScreen} />
         ) : (

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
-import { type ImportEntry, planImport } from '../../../domain/icalendar';
+import { CalendarFileError, type ImportEntry, planImport } from '../../../domain/icalendar';
 import type { Job } from '../../../domain/progress';
 import { useServices } from '../../../services';
 import { usePhoneTimeZone, useStores } from '../../../storage';
@@ -16,13 +16,17 @@ export function ImportScreen(): ReactNode {
   const { organizer } = useStores();
   const timeZone = usePhoneTimeZone();
 
-  function parseText(text: string): Job<ImportEntry[][]> {
-    return planImport(text, {
+  function* parseText(text: string): Job<ImportEntry[][]> {
+    const groups = yield* planImport(text, {
       timeZone,
       now: clock.getNow(),
       existingIds: new Set(organizer.getState().events.map(({ id }) => id)),
       defaultTitle: t`Untitled event`,
     });
+    if (groups.length === 0) {
+      throw new CalendarFileError('emptyCalendar', 'text must contain a VEVENT');
+    }
+    return groups;
   }
 
   return (

@@ -45,11 +45,7 @@ export function PreviewList({ sections, fileName }: PreviewListProps): ReactNode
   const summary = (
     <SummaryCard
       title={fileName}
-      message={
-        items.length === 0
-          ? t`This file has no events.`
-          : t`Times are on this phone’s clock. Places and links go in the notes; guests and attachments are left out.`
-      }
+      message={t`Times are on this phone’s clock. Places and links go in the notes; guests and attachments are left out.`}
       counts={[
         { label: t`To add`, count: sections.exact.length + sections.changed.length },
         { label: t`Already here`, count: sections.duplicate.length },

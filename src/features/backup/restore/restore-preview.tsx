@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { getOtherCalendar } from '../../../domain/calendar';
@@ -13,7 +14,7 @@ import {
   restoreBackup,
   type RestoreChoices,
 } from '../../../storage/backup';
-import { Banner, Button, ScreenScrollView, Section } from '../../../ui';
+import { Banner, Button, ScreenScrollView, Section, useShowToast } from '../../../ui';
 import { ActionFooter } from '../files/action-footer';
 import { CompletionView } from '../files/completion-view';
 import { SummaryCard } from '../files/summary-card';
@@ -63,8 +64,19 @@ export function RestorePreview({ backup }: { backup: Backup }): ReactNode {
   const { t } = useLingui();
   const stores = useStores();
   const [choices, setChoices] = useState(() => getDefaultChoices(stores.quran.getState()));
-  const [outcome, setOutcome] = useState<'restored' | 'failed' | null>(null);
-  if (outcome === 'restored') {
+  const [isRestored, setIsRestored] = useState(false);
+  const showToast = useShowToast();
+
+  function confirmRestore(): void {
+    if (restoreBackup(stores, backup, choices)) {
+      setIsRestored(true);
+      return;
+    }
+    const message = t`The backup couldn’t be restored, and nothing was changed. Make sure your phone has free space, then try again.`;
+    showToast({ icon: WarningCircleIcon, tone: 'danger', message });
+  }
+
+  if (isRestored) {
     return (
       <CompletionView
         title={t`Backup restored`}
@@ -72,7 +84,6 @@ export function RestorePreview({ backup }: { backup: Backup }): ReactNode {
       />
     );
   }
-  const errorMessage = t`The backup couldn’t be restored, and nothing was changed. Make sure your phone has free space, then try again.`;
   return (
     <>
       <ScreenScrollView>
@@ -82,12 +93,8 @@ export function RestorePreview({ backup }: { backup: Backup }): ReactNode {
         </Section>
         <RestoreChoiceRows backup={backup} choices={choices} onChange={setChoices} />
       </ScreenScrollView>
-      <ActionFooter errorMessage={outcome === 'failed' ? errorMessage : undefined}>
-        <Button
-          label={t`Restore this backup`}
-          onPress={() => setOutcome(restoreBackup(stores, backup, choices) ? 'restored' : 'failed')}
-          testID="confirm-restore"
-        />
+      <ActionFooter>
+        <Button label={t`Restore this backup`} onPress={confirmRestore} testID="confirm-restore" />
       </ActionFooter>
     </>
   );
