@@ -1,5 +1,3 @@
-import '../../../test/support/stable-shared-values';
-
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 

@@ -37,7 +37,7 @@ export function Viewfinder({ compass }: { compass: Compass }): ReactNode {
   const bottomPadding = useBottomPadding();
   const { status, isUpright, offsetDegrees, pitchDegrees } = compass;
   const isAligned = status === 'aligned';
-  const needsRaising = !isUpright && (isAligned || status === 'misaligned');
+  const isAccurate = isAligned || status === 'misaligned';
   return (
     <ThemeProvider scheme="overlay">
       <Screen style={styles.screen}>
@@ -52,9 +52,11 @@ export function Viewfinder({ compass }: { compass: Compass }): ReactNode {
         <HeaderScrim />
         <ScreenHeader title={t`AR Qibla`} isModal />
         <ContentColumn style={[styles.guidance, bottomPadding]}>
-          {isUpright && <QiblaArrow offsetDegrees={offsetDegrees} isAligned={isAligned} />}
+          {isAccurate && isUpright && (
+            <QiblaArrow offsetDegrees={offsetDegrees} isAligned={isAligned} />
+          )}
           <Card style={styles.card}>
-            {needsRaising ? <UprightHint /> : <CompassInstruction compass={compass} />}
+            {isAccurate && !isUpright ? <UprightHint /> : <CompassInstruction compass={compass} />}
           </Card>
         </ContentColumn>
       </Screen>
