@@ -67,12 +67,17 @@ function ZoneLabel({ text }: { text: string }): ReactNode {
 
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'space-between', pointerEvents: 'none' },
-  zone: { alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.sm, padding: SPACING.xs },
+  zone: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
   clock: { opacity: 0.82 },
   label: {
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.full,
-    backgroundColor: COLOR_SCHEMES.overlay.scrim,
+    backgroundColor: COLOR_SCHEMES.dark.background,
   },
   labelText: { fontSize: 9.5 },
 });

@@ -10,7 +10,13 @@ import {
 
 type ThumbnailUris = Partial<Record<BackgroundId, string>>;
 
-const THUMBNAIL_PIXEL_SIZE: Size = { width: 114, height: 180 };
+export const THUMBNAIL_SIZE: Size = { width: 52, height: 98 };
+
+const PIXEL_RATIO = 3;
+const THUMBNAIL_PIXEL_SIZE: Size = {
+  width: PIXEL_RATIO * THUMBNAIL_SIZE.width,
+  height: PIXEL_RATIO * THUMBNAIL_SIZE.height,
+};
 // Longer than the transition that opens the screen.
 const FIRST_THUMBNAIL_DELAY_MS = 350;
 

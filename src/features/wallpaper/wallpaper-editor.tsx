@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CalendarSwitch } from '../../components';
 import { OrganizerError } from '../../components/events';
@@ -40,10 +40,12 @@ export function WallpaperEditor({ fonts, onOpenHelp }: WallpaperEditorProps): Re
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
         {hasOrganizerFailed && <OrganizerError isCompact />}
-        <SwipeArea onSwipe={stepBackground} testID="preview-swipe">
-          <WallpaperPreview wallpaper={wallpaper} fonts={fonts} />
-        </SwipeArea>
-        <BackgroundPicker selectedId={backgroundId} onSelect={selectBackground} />
+        <View>
+          <SwipeArea onSwipe={stepBackground} testID="preview-swipe">
+            <WallpaperPreview wallpaper={wallpaper} fonts={fonts} />
+          </SwipeArea>
+          <BackgroundPicker selectedId={backgroundId} onSelect={selectBackground} />
+        </View>
         <CalendarSwitch
           calendar={dominantCalendar}
           onChange={(calendar) => updateConfig({ dominantCalendar: calendar })}

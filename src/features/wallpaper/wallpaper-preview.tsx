@@ -8,15 +8,17 @@ import { BACKGROUND_SHADES, drawWallpaper, type WallpaperFonts } from '../../com
 import { clampNumber } from '../../domain/math';
 import type { Size, Wallpaper, WallpaperContent } from '../../domain/wallpaper';
 import { useFormatter } from '../../i18n';
-import { COLOR_SCHEMES, createStylesHook, SIZE } from '../../ui';
+import { COLOR_SCHEMES, createStylesHook, SIZE, SPACING } from '../../ui';
 import { BACKGROUND_NAMES } from './background-names';
+import { SWATCH_WIDTH } from './background-swatch';
 import { SafeZoneOverlay } from './safe-zone-overlay';
 
 // The header, the controls and the buttons, at the default text size.
-const CONTROLS_HEIGHT = 420;
+const CONTROLS_HEIGHT = 326;
 const MIN_HEIGHT = 300;
 const MAX_HEIGHT = 680;
 const BEZEL_WIDTH = 4;
+const SIDE_WIDTH = SIZE.screenMargin + SWATCH_WIDTH + SPACING.sm + BEZEL_WIDTH;
 const CORNER_RADIUS = 26;
 
 interface WallpaperPreviewProps {
@@ -33,7 +35,7 @@ function usePreviewSize(pixelSize: Size): Size {
   const width = Math.round(
     Math.min(
       clampNumber(freeHeight, MIN_HEIGHT, MAX_HEIGHT) * aspectRatio,
-      frame.width - 2 * (SIZE.screenMargin + BEZEL_WIDTH),
+      Math.min(frame.width, SIZE.maxContentWidth) - 2 * SIDE_WIDTH,
     ),
   );
   return { width, height: Math.floor(width / aspectRatio) };
