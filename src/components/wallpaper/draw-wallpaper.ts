@@ -42,15 +42,15 @@ function drawItem(
   const { x, y, width } = item.frame;
   switch (item.kind) {
     case 'panel':
-      return drawPanel(canvas, item.frame, background.id);
+      { drawPanel(canvas, item.frame, background.id); return; }
     case 'divider':
-      return drawPath(canvas, createRectanglePath(item.frame), DIVIDER_COLOR);
+      { drawPath(canvas, createRectanglePath(item.frame), DIVIDER_COLOR); return; }
     case 'icon':
-      return drawTransformed(canvas, { x, y, scale: width / ICON_VIEW_BOX_SIZE }, () =>
+      { drawTransformed(canvas, { x, y, scale: width / ICON_VIEW_BOX_SIZE }, () =>
         drawPath(canvas, ICON_PATHS[item.name], WALLPAPER_TEXT_COLORS.accent),
-      );
+      ); return; }
     case 'text':
-      return drawTextItem(canvas, fonts, item, content.direction);
+      { drawTextItem(canvas, fonts, item, content.direction); return; }
   }
 }
 

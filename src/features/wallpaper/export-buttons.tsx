@@ -4,6 +4,7 @@ import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { WallpaperFonts } from '../../components/wallpaper';
 import { isPremiumBackground, type Wallpaper } from '../../domain/wallpaper';
@@ -12,6 +13,9 @@ import { useIsPremium } from '../../storage';
 import { Button, ContentColumn, SPACING, useBottomPadding } from '../../ui';
 import { usePremiumGate } from '../premium';
 import { type ExportTarget, useWallpaperExport } from './use-wallpaper-export';
+
+// On a narrower screen, Android's two buttons fit on one line only at the compact size.
+const TWO_BUTTONS_MIN_WIDTH = 390;
 
 interface ExportButtonsProps {
   wallpaper: Wallpaper;
@@ -22,6 +26,7 @@ interface ExportButtonsProps {
 export function ExportButtons({ wallpaper, fonts }: ExportButtonsProps): ReactNode {
   const { t } = useLingui();
   const canApply = useServices().device.platform === 'android';
+  const isCompact = useSafeAreaFrame().width < TWO_BUTTONS_MIN_WIDTH && canApply;
   const bottomPadding = useBottomPadding();
   const runWithPremium = usePremiumGate();
   const { busyTarget, exportWallpaper } = useWallpaperExport();
@@ -48,6 +53,7 @@ export function ExportButtons({ wallpaper, fonts }: ExportButtonsProps): ReactNo
           icon={isLocked ? CrownSimpleIcon : DownloadSimpleIcon}
           variant={canApply ? 'secondary' : 'primary'}
           isBusy={busyTarget === 'photoLibrary'}
+          isCompact={isCompact}
           isDisabled={isDisabled}
           onPress={() => requestExport('photoLibrary')}
           testID="save-wallpaper"
@@ -59,6 +65,7 @@ export function ExportButtons({ wallpaper, fonts }: ExportButtonsProps): ReactNo
             label={t`Apply now`}
             icon={isLocked ? CrownSimpleIcon : DeviceMobileIcon}
             isBusy={busyTarget === 'lockScreen'}
+            isCompact={isCompact}
             isDisabled={isDisabled}
             onPress={() => requestExport('lockScreen')}
             testID="apply-wallpaper"

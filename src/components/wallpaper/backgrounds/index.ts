@@ -25,20 +25,20 @@ export const BACKGROUND_SHADES: Record<BackgroundId, string> = {
 export function drawBackground(canvas: SkCanvas, background: Background, sceneSize: Size): void {
   switch (background.id) {
     case 'emerald':
-      return drawEmerald(canvas, sceneSize);
+      { drawEmerald(canvas, sceneSize); return; }
     case 'skyline':
-      return drawSkyline(canvas, sceneSize);
+      { drawSkyline(canvas, sceneSize); return; }
     case 'dawn':
-      return drawDawn(canvas, sceneSize);
+      { drawDawn(canvas, sceneSize); return; }
     case 'moon':
-      return drawMoonSky(canvas, sceneSize, background.appearance);
+      { drawMoonSky(canvas, sceneSize, background.appearance); return; }
     case 'lapis':
-      return drawLapis(canvas, sceneSize);
+      { drawLapis(canvas, sceneSize); return; }
     case 'lanterns':
-      return drawLanterns(canvas, sceneSize);
+      { drawLanterns(canvas, sceneSize); return; }
     case 'dunes':
-      return drawDunes(canvas, sceneSize);
+      { drawDunes(canvas, sceneSize); return; }
     case 'mihrab':
-      return drawMihrab(canvas, sceneSize);
+      { drawMihrab(canvas, sceneSize); return; }
   }
 }
