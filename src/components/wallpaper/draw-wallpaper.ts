@@ -41,16 +41,24 @@ function drawItem(
 ): void {
   const { x, y, width } = item.frame;
   switch (item.kind) {
-    case 'panel':
-      { drawPanel(canvas, item.frame, background.id); return; }
-    case 'divider':
-      { drawPath(canvas, createRectanglePath(item.frame), DIVIDER_COLOR); return; }
-    case 'icon':
-      { drawTransformed(canvas, { x, y, scale: width / ICON_VIEW_BOX_SIZE }, () =>
+    case 'panel': {
+      drawPanel(canvas, item.frame, background.id);
+      return;
+    }
+    case 'divider': {
+      drawPath(canvas, createRectanglePath(item.frame), DIVIDER_COLOR);
+      return;
+    }
+    case 'icon': {
+      drawTransformed(canvas, { x, y, scale: width / ICON_VIEW_BOX_SIZE }, () =>
         drawPath(canvas, ICON_PATHS[item.name], WALLPAPER_TEXT_COLORS.accent),
-      ); return; }
-    case 'text':
-      { drawTextItem(canvas, fonts, item, content.direction); return; }
+      );
+      return;
+    }
+    case 'text': {
+      drawTextItem(canvas, fonts, item, content.direction);
+      return;
+    }
   }
 }
 

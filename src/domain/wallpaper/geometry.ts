@@ -13,8 +13,8 @@ export type Frame = Point & Size;
 /** The fractions of the height that hold only the background. */
 export const SAFE_ZONES = { top: 0.3, bottom: 0.15 };
 
-// A 16:9 phone. A taller screen gains height, and a tablet gains width.
-const MIN_SCENE_SIZE: Size = { width: 390, height: 692 };
+// An 18:9 phone. A taller screen gains height, and a shorter one or a tablet gains width.
+const MIN_SCENE_SIZE: Size = { width: 390, height: 780 };
 
 /** Returns the number of pixels per scene unit. The layout and the backgrounds use scene units. */
 export function getSceneScale({ width, height }: Size): number {

@@ -9,7 +9,7 @@ import type {
 import type { Agenda, AgendaRow, Heading, PrayerTable } from './wallpaper-content';
 
 const TEXT_STYLES = {
-  title: { font: 'serif', fontSize: 42, color: 'accent' },
+  title: { font: 'serif', fontSize: 38, color: 'accent' },
   subtitle: { font: 'regular', fontSize: 17, color: 'primary' },
   caption: { font: 'regular', fontSize: 12, color: 'secondary' },
   time: { font: 'semibold', fontSize: 16.5, color: 'primary' },
@@ -18,7 +18,7 @@ const TEXT_STYLES = {
 } satisfies Record<string, WallpaperTextStyle>;
 
 // Each line is its offset from the section's top, and its height.
-const HEADING_LINES = { title: [0, 58], subtitle: [58, 24] } as const;
+const HEADING_LINES = { title: [0, 58], subtitle: [61, 24] } as const;
 export const HEADING_HEIGHT = 90;
 
 const PRAYER_LINES = {

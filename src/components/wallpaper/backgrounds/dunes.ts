@@ -44,6 +44,7 @@ const DUNES = [
     shadowColors: ['#3D1811', '#240E0B'],
   },
 ];
+const DUNE_WIDTH = 600;
 const DUNE_HEIGHT = 76;
 const HALO_RADII = [78, 118, 170, 236];
 // A camel that walks toward positive x on y = 0. It is 60 high.
@@ -77,7 +78,8 @@ export function drawDunes(canvas: SkCanvas, { width, height }: Size): void {
   drawGlow(canvas, { ...sun, radius: 190, color: '#FFD98F', opacity: 0.9 });
   const sunFill = createVerticalGradient(sun.y - 48, sun.y + 24, ['#FFF9E0', '#FFDE94']);
   drawPath(canvas, createCirclePath(sun, 48), sunFill);
-  drawTransformed(canvas, { x: width / 2, y: height }, () => {
+  const scale = Math.max(width / DUNE_WIDTH, 1);
+  drawTransformed(canvas, { x: width / 2, y: height, scale, verticalScale: 1 }, () => {
     for (const { outline, shadow, peakY, litColors, shadowColors } of DUNES) {
       drawPath(canvas, outline, createVerticalGradient(peakY, peakY + DUNE_HEIGHT, litColors));
       drawPath(canvas, shadow, createVerticalGradient(peakY, peakY + DUNE_HEIGHT, shadowColors));

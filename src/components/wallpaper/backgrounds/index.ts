@@ -24,21 +24,37 @@ export const BACKGROUND_SHADES: Record<BackgroundId, string> = {
 
 export function drawBackground(canvas: SkCanvas, background: Background, sceneSize: Size): void {
   switch (background.id) {
-    case 'emerald':
-      { drawEmerald(canvas, sceneSize); return; }
-    case 'skyline':
-      { drawSkyline(canvas, sceneSize); return; }
-    case 'dawn':
-      { drawDawn(canvas, sceneSize); return; }
-    case 'moon':
-      { drawMoonSky(canvas, sceneSize, background.appearance); return; }
-    case 'lapis':
-      { drawLapis(canvas, sceneSize); return; }
-    case 'lanterns':
-      { drawLanterns(canvas, sceneSize); return; }
-    case 'dunes':
-      { drawDunes(canvas, sceneSize); return; }
-    case 'mihrab':
-      { drawMihrab(canvas, sceneSize); return; }
+    case 'emerald': {
+      drawEmerald(canvas, sceneSize);
+      return;
+    }
+    case 'skyline': {
+      drawSkyline(canvas, sceneSize);
+      return;
+    }
+    case 'dawn': {
+      drawDawn(canvas, sceneSize);
+      return;
+    }
+    case 'moon': {
+      drawMoonSky(canvas, sceneSize, background.appearance);
+      return;
+    }
+    case 'lapis': {
+      drawLapis(canvas, sceneSize);
+      return;
+    }
+    case 'lanterns': {
+      drawLanterns(canvas, sceneSize);
+      return;
+    }
+    case 'dunes': {
+      drawDunes(canvas, sceneSize);
+      return;
+    }
+    case 'mihrab': {
+      drawMihrab(canvas, sceneSize);
+      return;
+    }
   }
 }
