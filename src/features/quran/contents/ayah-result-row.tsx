@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import {
@@ -18,6 +18,7 @@ import { Passage, type PassageWord } from '../typesetting/passage';
 import { useQuranLabels } from '../use-quran-labels';
 
 const FONT_SIZE = 20;
+const MAX_FONT_SCALE = 1.7;
 const CARD_BORDER_WIDTH = 1;
 
 interface AyahResultRowProps {
@@ -43,6 +44,7 @@ export function AyahResultRow({ ayahId, match }: AyahResultRowProps): ReactNode 
   const { joinDetails } = useFormatter();
   const { formatPage, formatReference } = useQuranLabels();
   const words = useMemo(() => createExcerpt({ ayahId, match }), [ayahId, match]);
+  const { fontScale } = useWindowDimensions();
   const listWidth = Math.min(useSafeAreaFrame().width, SIZE.maxContentWidth);
   const reference = formatReference(ayahId);
   const page = formatPage(locateAyah(loadQuranMetadata(), ayahId).pageNumber);
@@ -62,7 +64,7 @@ export function AyahResultRow({ ayahId, match }: AyahResultRowProps): ReactNode 
       </View>
       <Passage
         words={words}
-        fontSize={FONT_SIZE}
+        fontSize={FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE)}
         width={listWidth - 2 * (SIZE.screenMargin + CARD_BORDER_WIDTH)}
       />
     </Touchable>

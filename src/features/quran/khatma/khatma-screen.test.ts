@@ -25,7 +25,7 @@ it('divides the pages among the 40 days up to a chosen Hijri date', async () => 
   await openPlanSheet();
 
   await pressControl('radio', 'On a date I choose');
-  await pressControl('radio', /19 Ramadan 1448/);
+  await pressControl('radio', /19 Ramadan/);
 
   expect(screen.getByText('16 pages a day')).toBeOnTheScreen();
 });

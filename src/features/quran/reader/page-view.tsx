@@ -19,9 +19,9 @@ import { MushafPage } from './mushaf-page';
 const ACTIVATION_DISTANCE = 12;
 // Shorter than a long press.
 const MAX_TAP_DURATION_MS = 300;
-// A drag turns the page if, continued at its velocity for this long, it passes the threshold.
+// A drag turns the page if, continued at its velocity for this long, it exceeds the distance.
 const PROJECTION_SECONDS = 0.2;
-const TURN_THRESHOLD_IN_PAGES = 0.25;
+const TURN_DISTANCE = 90;
 
 function animateTo(pageNumber: number): number {
   'worklet';
@@ -56,10 +56,10 @@ export function PageView({ pageNumber, onTurn, onTap, ...selection }: PageViewPr
       position.set(Math.min(Math.max(pageNumber + translationX / width, previousPage), nextPage));
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
-      const distance = (translationX + velocityX * PROJECTION_SECONDS) / width;
+      const distance = translationX + velocityX * PROJECTION_SECONDS;
       const neighbor = distance > 0 ? nextPage : previousPage;
       const isTurned =
-        isCompleted && neighbor !== pageNumber && Math.abs(distance) > TURN_THRESHOLD_IN_PAGES;
+        isCompleted && neighbor !== pageNumber && Math.abs(distance) > TURN_DISTANCE;
       position.set(animateTo(isTurned ? neighbor : pageNumber));
       if (isTurned) {
         scheduleOnRN(onTurn, neighbor);

@@ -1,5 +1,5 @@
-import { FlashList, type ViewToken } from '@shopify/flash-list';
-import { type ReactNode, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -38,6 +38,12 @@ export function TextView({
   ...selection
 }: TextViewProps): ReactNode {
   const [initialIndex] = useState(initialAyahId - 1);
+  const listRef = useRef<FlashListRef<AyahId>>(null);
+
+  // `initialScrollIndex` uses estimated row heights, and can miss a distant row.
+  function correctInitialOffset(): void {
+    void listRef.current?.scrollToIndex({ index: initialIndex, animated: false });
+  }
 
   function reportFirstAyah({ viewableItems }: { viewableItems: ViewToken<AyahId>[] }): void {
     const firstAyahId = viewableItems[0]?.item;
@@ -48,9 +54,11 @@ export function TextView({
 
   return (
     <FlashList
+      ref={listRef}
       data={AYAH_IDS}
       initialScrollIndex={initialIndex}
       keyExtractor={String}
+      onLoad={correctInitialOffset}
       onViewableItemsChanged={reportFirstAyah}
       renderItem={({ item }) => <AyahRow ayahId={item} {...selection} />}
       showsVerticalScrollIndicator={false}

@@ -26,6 +26,8 @@ import type { Typesetter } from './paragraph';
 // long as the scale of the widest line stays within these limits.
 const STANDARD_LINE_WIDTH_EM = 18;
 const WIDEST_LINE_SCALE = { minimum: 0.88, maximum: 1.06 };
+// With a shorter line, a phone's height would limit the font size before the text fills its width.
+const MIN_LINE_WIDTH_EM = 16;
 // A line that fills less of the width than this is centered.
 const MIN_JUSTIFIED_FILL = { lastLineOfSurah: 0.75, otherLine: 0.6 };
 const MIN_LINE_HEIGHT_EM = 1.85;
@@ -65,7 +67,7 @@ function getPageMetrics(frame: PageFrame, widestLineEm: number): PageMetrics {
   const lineWidthEm = clampNumber(
     STANDARD_LINE_WIDTH_EM,
     widestLineEm * WIDEST_LINE_SCALE.minimum,
-    widestLineEm * WIDEST_LINE_SCALE.maximum,
+    Math.max(widestLineEm * WIDEST_LINE_SCALE.maximum, MIN_LINE_WIDTH_EM),
   );
   const lineHeight = (height - 2 * marginHeight) / LINES_PER_PAGE;
   const fontSize = Math.min(
