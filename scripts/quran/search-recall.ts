@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { type AyahId, AYAH_COUNT, searchText } from '../../src/domain/quran';
+import { AYAH_COUNT, type AyahId, searchText } from '../../src/domain/quran';
 import { normalizeSearchText } from '../../src/domain/text';
 import { loadQuranSearchIndex } from '../../src/storage/bundled-data';
 

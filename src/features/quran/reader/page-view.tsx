@@ -58,8 +58,7 @@ export function PageView({ pageNumber, onTurn, onTap, ...selection }: PageViewPr
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const distance = translationX + velocityX * PROJECTION_SECONDS;
       const neighbor = distance > 0 ? nextPage : previousPage;
-      const isTurned =
-        isCompleted && neighbor !== pageNumber && Math.abs(distance) > TURN_DISTANCE;
+      const isTurned = isCompleted && neighbor !== pageNumber && Math.abs(distance) > TURN_DISTANCE;
       position.set(animateTo(isTurned ? neighbor : pageNumber));
       if (isTurned) {
         scheduleOnRN(onTurn, neighbor);

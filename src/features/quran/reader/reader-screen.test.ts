@@ -128,10 +128,11 @@ describe('position', () => {
   });
 
   it('is kept when the view changes', async () => {
-    await openPage(293);
+    const runtime = await openPage(293);
 
     await pressButton('Reading options');
     await pressControl('radio', 'List of ayat');
+    await advanceTime(runtime, 1000);
 
     expect(screen.getByText('Ayah 105 · Page 293')).toBeOnTheScreen();
   });

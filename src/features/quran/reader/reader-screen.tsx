@@ -38,7 +38,8 @@ function ReaderContent(): ReactNode {
   const { language } = useFormatter();
   const reader = useReader();
   const { position, selection } = reader;
-  const isPageView = useQuranState('preferences').view === 'page';
+  const { view, textSize } = useQuranState('preferences');
+  const isPageView = view === 'page';
   const bar = { isOverlay: isPageView, isVisible: reader.areControlsVisible || !isPageView };
   return (
     <Screen style={{ backgroundColor: usePaperColor() }}>
@@ -62,7 +63,8 @@ function ReaderContent(): ReactNode {
           />
         ) : (
           <TextView
-            key={reader.scrollRequestCount}
+            // A new key mounts the list again at the current ayah.
+            key={`${reader.scrollRequestCount}-${textSize}`}
             initialAyahId={position.ayahId}
             onScrollToAyah={position.readTo}
             {...selection}

@@ -58,8 +58,7 @@ export function SurahBanner({ surah, ...size }: BannerSize & { surah: Surah }): 
     <View style={[styles.banner, size]}>
       <BackdropSvg>
         <Rect
-          x={0.5}
-          y={0.5}
+          transform="translate(0.5 0.5)"
           width={size.width - 1}
           height={size.height - 1}
           rx={CORNER_RADIUS}

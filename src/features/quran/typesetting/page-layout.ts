@@ -3,9 +3,9 @@ import { createPicture, type SkPicture, type SkSize } from '@shopify/react-nativ
 import { clampNumber } from '../../../domain/math';
 import {
   type AyahId,
-  listBasmalahWords,
   isOpeningPage,
   LINES_PER_PAGE,
+  listBasmalahWords,
   listPageLines,
   type PageLine,
   type PageWord,
