@@ -12,19 +12,19 @@ const dateSchema = v.pipe(v.string(), v.check(isIsoDate));
 const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 const checkpointSchema = v.object({ date: dateSchema, readPageCount: pageCountSchema });
 
-export const quranPositionSchema = v.object({ ayahId: ayahIdSchema, updatedAt: timestampSchema });
+const quranPositionSchema = v.object({ ayahId: ayahIdSchema, updatedAt: timestampSchema });
 
 /** The same on every phone, so that merging two lists by id duplicates no ayah. */
 export function getBookmarkId(ayahId: number): string {
   return `ayah-${ayahId}`;
 }
 
-export const quranBookmarkSchema = v.pipe(
+const quranBookmarkSchema = v.pipe(
   v.object({ id: v.string(), ...quranPositionSchema.entries }),
   v.check(({ id, ayahId }) => id === getBookmarkId(ayahId), 'id must be "ayah-<ayahId>"'),
 );
 
-export const khatmaSchema = v.pipe(
+const khatmaSchema = v.pipe(
   v.object({
     targetDate: dateSchema,
     readPageCount: pageCountSchema,
@@ -38,7 +38,7 @@ export const khatmaSchema = v.pipe(
   ),
 );
 
-export const quranPreferencesSchema = v.object({
+const quranPreferencesSchema = v.object({
   view: v.fallback(v.picklist(['page', 'text']), 'page'),
   /** `automatic` follows the app's color scheme. */
   pageScheme: v.fallback(v.picklist(['automatic', 'light', 'dark']), 'automatic'),
