@@ -64,5 +64,5 @@ function EventRow({ event, timeZone, isSouthUp }: EventRowProps): ReactNode {
 const styles = StyleSheet.create({
   event: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.lg },
   row: { flex: 1 },
-  dates: { flexShrink: 1, alignItems: 'flex-end' },
+  dates: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
 });

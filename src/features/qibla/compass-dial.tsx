@@ -46,7 +46,9 @@ export function CompassDial({ compass, bearingDegrees, sunDegrees }: CompassDial
       />
       {hasHeading && (
         <View style={StyleSheet.absoluteFill} testID="dial-markers">
-          <CardinalLabels headingDegrees={headingDegrees} radius={LABEL_RADIUS * scale} />
+          <View style={[StyleSheet.absoluteFill, { transform: [{ scale }] }]}>
+            <CardinalLabels headingDegrees={headingDegrees} radius={LABEL_RADIUS} />
+          </View>
           {sunDegrees !== null && (
             <DialMarker azimuthDegrees={sunDegrees} {...rim}>
               <SunBadge />

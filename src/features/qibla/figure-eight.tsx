@@ -46,6 +46,8 @@ export function FigureEight(): ReactNode {
     <View aria-hidden style={styles.figure}>
       <Svg
         viewBox={`${-WIDTH / 2} ${-HEIGHT / 2} ${WIDTH} ${HEIGHT}`}
+        width={WIDTH}
+        height={HEIGHT}
         style={StyleSheet.absoluteFill}
       >
         <Polygon
