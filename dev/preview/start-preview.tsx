@@ -14,6 +14,7 @@ import { createBrowserServices } from './browser-services';
 import { CameraScene } from './camera-scene';
 import { emulateFontScale } from './font-scale';
 import { PreviewRoot } from './preview-root';
+import { updateSafeAreaOnResize } from './safe-area';
 
 declare global {
   interface Window {
@@ -48,6 +49,7 @@ function createServices(
 
 export function startPreview(): void {
   FakeFontFiles.source = browserFontFiles;
+  updateSafeAreaOnResize();
   window.previewScenarios = SCENARIOS;
   const parameters = v.safeParse(
     parametersSchema,
