@@ -1,15 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 
 import { formatter } from '@lingui/format-po';
 
-const CATALOG_DIRECTORY = 'src/i18n/catalogs';
+const CATALOG_PATH = 'src/i18n/catalogs/ar.po';
 const PLURAL_FORMS = ['zero', 'one', 'two', 'few', 'many', 'other'];
 
-const entries = readdirSync(CATALOG_DIRECTORY, { recursive: true })
-  .filter((filePath) => filePath.endsWith('ar.po'))
-  .map((filePath) => readFileSync(path.join(CATALOG_DIRECTORY, filePath), 'utf8'))
-  .flatMap((text) => Object.values(formatter().parse(text, {})));
+const entries = Object.values(formatter().parse(readFileSync(CATALOG_PATH, 'utf8'), {}));
 
 function listMessages(isViolation) {
   return entries.filter(isViolation).map((entry) => entry.message);

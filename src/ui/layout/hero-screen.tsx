@@ -36,8 +36,9 @@ export function HeroScreen({
   const [heroHeight, setHeroHeight] = useState(ESTIMATED_HERO_HEIGHT);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <View style={[styles.backdrop, { backgroundColor: overscrollColor }]}>
+      <View style={styles.backdrop}>
         <View style={{ height: insets.top + heroHeight + RADIUS.sheet }}>{backdrop}</View>
+        <View style={{ height: OVERSCROLL_HEIGHT, backgroundColor: overscrollColor }} />
       </View>
       <ScrollView contentContainerStyle={styles.flexible} showsVerticalScrollIndicator={false}>
         <View
@@ -59,7 +60,7 @@ export function HeroScreen({
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  backdrop: { position: 'absolute', top: 0, width: '100%', paddingBottom: OVERSCROLL_HEIGHT },
+  backdrop: { position: 'absolute', top: 0, width: '100%' },
   flexible: { flexGrow: 1 },
   panel: {
     paddingTop: SPACING.lg,
