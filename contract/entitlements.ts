@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 export const ENTITLEMENTS_PATH = '/v1/entitlements';
 
-export const SUBSCRIPTION_PRODUCT_IDS = ['premium_monthly', 'premium_yearly'] as const;
+const SUBSCRIPTION_PRODUCT_IDS = ['premium_monthly', 'premium_yearly'] as const;
 export const LIFETIME_PRODUCT_ID = 'premium_lifetime';
 /** The same in both stores. */
 export const PRODUCT_IDS = [...SUBSCRIPTION_PRODUCT_IDS, LIFETIME_PRODUCT_ID] as const;

@@ -1,11 +1,11 @@
 import { registerRootComponent } from 'expo';
 import * as v from 'valibot';
 
-import { createMixedSeries } from '../../scripts/benchmark/event-samples';
 import { LANGUAGES } from '../../src/domain/text';
 import { createAppRuntime } from '../../src/runtime/create-app-runtime';
 import { createStores, type Settings } from '../../src/storage';
 import { SCENARIOS } from '../scenarios';
+import { createMixedSeries } from '../scenarios/sample-series';
 import { createScenarioServices, type Scenarios } from '../scenarios/scenario';
 import type { FakeServices } from '../stand-ins';
 import { FakeFontFiles } from '../stand-ins/fake-font-files';

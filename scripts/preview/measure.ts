@@ -4,7 +4,7 @@ import { type Browser, chromium, type Page } from '@playwright/test';
 
 import { createRange, getElement } from '../../src/domain/math';
 import { getLaunchOptions } from '../chromium';
-import { startPreviewServer } from '../preview-server';
+import { startPreviewServer } from './export-server';
 import { type Interaction, INTERACTIONS } from './interactions';
 import { waitUntilSettled } from './scenario-page';
 

@@ -4,7 +4,7 @@ import { chromium, type Page } from '@playwright/test';
 
 import { type Language, LANGUAGES } from '../../src/domain/text';
 import { getLaunchOptions } from '../chromium';
-import { startPreviewServer } from '../preview-server';
+import { startPreviewServer } from './export-server';
 import { listScenarioNames, openScenario, waitUntilSettled } from './scenario-page';
 
 /** `variantName` is `SCENARIO.LANGUAGE.THEME`. */

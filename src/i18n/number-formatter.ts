@@ -14,8 +14,11 @@ export interface NumberFormatter {
 }
 
 const ARABIC_DECIMAL_SEPARATOR = '٫';
-// The Arabic letter mark keeps the sign after the digits in a text that has no letter.
-const ARABIC_PERCENT_SIGN = '٪\u061C';
+// The Arabic letter mark keeps a sign after its digits in a text that has no letter.
+const UNIT_SIGNS = {
+  arabic: { degree: '°\u061C', percent: '٪\u061C' },
+  latin: { degree: '°', percent: '%' },
+};
 // Keeps the sign to the left of the digits in a right-to-left paragraph.
 const LEFT_TO_RIGHT_MARK = '\u200E';
 
@@ -40,8 +43,8 @@ export function createNumberFormatter(digitSet: DigitSet): NumberFormatter {
     formatDigits,
     formatNumber,
     formatSignedNumber,
-    formatPercent: (fraction) =>
-      formatNumber(100 * fraction) + (digitSet === 'arabic' ? ARABIC_PERCENT_SIGN : '%'),
-    formatDegrees: (degrees, maxFractionDigits) => `${formatNumber(degrees, maxFractionDigits)}°`,
+    formatPercent: (fraction) => formatNumber(100 * fraction) + UNIT_SIGNS[digitSet].percent,
+    formatDegrees: (degrees, maxFractionDigits) =>
+      formatNumber(degrees, maxFractionDigits) + UNIT_SIGNS[digitSet].degree,
   };
 }

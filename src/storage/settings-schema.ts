@@ -8,6 +8,7 @@ import {
 } from '../domain/calendar';
 import { LOCATION_MODES, type SavedLocation } from '../domain/cities';
 import { MAX_HIJRI_ADJUSTMENT_DAYS } from '../domain/hijri';
+import { createIntegerSchema, createNumberSchema } from '../domain/math';
 import {
   ASR_FACTORS,
   getDefaultPrayerSettings,
@@ -22,7 +23,7 @@ import {
 import { DIGIT_SETS, type Language, LANGUAGES } from '../domain/text';
 import { isKnownTimeZone } from '../domain/time';
 import type { Appearance, DeviceLocale } from '../services';
-import { createGroupSchema, createIntegerSchema, createNumberSchema } from './field-schemas';
+import { createGroupSchema } from './group-schema';
 
 const DIGIT_SETTINGS = ['automatic', ...DIGIT_SETS] as const;
 const TIME_FORMATS = ['12h', '24h'] as const;

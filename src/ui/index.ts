@@ -33,6 +33,7 @@ export * from './layout/screen-list';
 export * from './layout/search-screen';
 export * from './layout/sheet';
 export * from './layout/tab-bar';
+export * from './layout/use-sheet-state';
 export * from './layout/use-stack-options';
 export * from './text';
 export * from './theme/colors';

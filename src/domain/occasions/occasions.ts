@@ -98,7 +98,7 @@ export function listUpcomingOccasions(today: IsoDate, hijriAdjustmentDays: numbe
   return listOccasions(today, addDays(today, HIJRI_YEAR_DAYS), hijriAdjustmentDays);
 }
 
-export function isOccasionOn({ firstDate, lastDate }: Occasion, date: IsoDate): boolean {
+function isOccasionOn({ firstDate, lastDate }: Occasion, date: IsoDate): boolean {
   return firstDate <= date && date <= lastDate;
 }
 

@@ -1,7 +1,7 @@
 import type { Entitlement, Receipt } from '../../../contract/entitlements';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../time';
 
-export const OFFLINE_GRACE_DAYS = 7;
+const OFFLINE_GRACE_DAYS = 7;
 // A network time correction can move the clock back a little right after a verification.
 const CLOCK_TOLERANCE_MS = 5 * MS_PER_MINUTE;
 

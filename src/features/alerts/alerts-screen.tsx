@@ -4,7 +4,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { DiscardSheet } from '../../components/events';
+import { DiscardSheet } from '../../components';
 import {
   ALERT_PRAYERS,
   type AlertPrayer,

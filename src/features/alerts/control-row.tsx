@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING, Text } from '../../ui';
+import { RowLabel, SPACING } from '../../ui';
 
 interface ControlRowProps {
   title: string;
@@ -13,14 +13,7 @@ interface ControlRowProps {
 export function ControlRow({ title, subtitle, children }: ControlRowProps): ReactNode {
   return (
     <View style={styles.row}>
-      <View style={styles.label}>
-        <Text>{title}</Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-      </View>
+      <RowLabel title={title} subtitle={subtitle} />
       {children}
     </View>
   );
@@ -36,5 +29,4 @@ const styles = StyleSheet.create({
     paddingEnd: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { ArrowsDownUpIcon } from 'phosphor-react-native/src/icons/ArrowsDownUp';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -21,6 +21,7 @@ import {
   SPACING,
   Text,
   Touchable,
+  useSheetState,
 } from '../../ui';
 
 // A title with more characters per point of screen width would wrap in the large type.
@@ -60,7 +61,7 @@ export function CalendarHeader({ date, onSelect }: CalendarHeaderProps): ReactNo
 function MonthButton({ date, onSelect }: CalendarHeaderProps): ReactNode {
   const { t } = useLingui();
   const { formatDateRange, formatMonth } = useFormatter();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [picker, openPicker] = useSheetState();
   const calendar = useSetting('primaryCalendar');
   const [firstDate, lastDate] = getMonthBounds(
     date,
@@ -72,14 +73,14 @@ function MonthButton({ date, onSelect }: CalendarHeaderProps): ReactNode {
 
   function selectMonth(dateInMonth: IsoDate): void {
     onSelect(dateInMonth);
-    setIsPickerOpen(false);
+    picker.onClose();
   }
 
   return (
     <>
       <Touchable
         accessibilityHint={t`Go to a month`}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
         style={styles.month}
         testID="month-title"
       >
@@ -93,7 +94,7 @@ function MonthButton({ date, onSelect }: CalendarHeaderProps): ReactNode {
           {formatDateRange(firstDate, lastDate, getOtherCalendar(calendar), { includesYear: true })}
         </Text>
       </Touchable>
-      <Sheet title={t`Go to a month`} isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)}>
+      <Sheet title={t`Go to a month`} {...picker}>
         <MonthPicker date={date} calendar={calendar} onSelect={selectMonth} />
       </Sheet>
     </>

@@ -3,8 +3,8 @@ import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { memo, type ReactNode, useMemo } from 'react';
 
-import { OrganizerGate, useToday } from '../../components';
-import { OccurrenceRow } from '../../components/events';
+import { useToday } from '../../components';
+import { OccurrenceRow, OrganizerGate } from '../../components/events';
 import { getOccurrenceKey, searchEvents } from '../../domain/events';
 import { useExpansionContext, useOrganizer, usePhoneTimeZone } from '../../storage';
 import { GroupItem, ScreenList, ScreenScrollView, SearchScreen, StatusView } from '../../ui';

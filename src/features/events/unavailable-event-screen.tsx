@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
 import type { ReactNode } from 'react';
 
-import { OrganizerGate } from '../../components';
+import { OrganizerGate } from '../../components/events';
 import { Button, Screen, ScreenHeader, ScreenScrollView, StatusView } from '../../ui';
 
 /** Replaces an event's screen while the organizer loads, if it failed, or if the event is gone. */

@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { SoccerBallIcon } from 'phosphor-react-native/src/icons/SoccerBall';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type FeedSnapshot, useSelectedTeam } from '../../storage';
-import { Card, GroupItem, Row, ScreenList, SPACING, StatusView } from '../../ui';
+import { Card, GroupItem, Row, ScreenList, SPACING, StatusView, useSheetState } from '../../ui';
 import { ClubFilterChip, ClubFilterSheet } from './club-filter';
 import { DayHeading } from './day-heading';
 import { FeedHeader } from './feed-header';
@@ -25,7 +25,7 @@ export function FixtureList({ listName, snapshot, refresh }: FixtureListProps): 
   const items = useFixtureItems(listName);
   const team = useSelectedTeam();
   const refreshControl = useRefreshControl(refresh);
-  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const [filterSheet, openFilterSheet] = useSheetState();
   return (
     <>
       <ScreenList
@@ -37,9 +37,7 @@ export function FixtureList({ listName, snapshot, refresh }: FixtureListProps): 
         renderItem={({ item }) => <ListItem item={item} />}
         ListHeaderComponent={
           <FeedHeader snapshot={snapshot} refresh={refresh}>
-            {snapshot.fixtures.length > 0 && (
-              <ClubFilterChip onPress={() => setIsFilterOpen(true)} />
-            )}
+            {snapshot.fixtures.length > 0 && <ClubFilterChip onPress={openFilterSheet} />}
           </FeedHeader>
         }
         ListHeaderComponentStyle={styles.header}
@@ -47,11 +45,7 @@ export function FixtureList({ listName, snapshot, refresh }: FixtureListProps): 
         refreshControl={refreshControl}
         testID="fixture-list"
       />
-      <ClubFilterSheet
-        fixtures={snapshot.fixtures}
-        isOpen={isFilterOpen}
-        onClose={() => setIsFilterOpen(false)}
-      />
+      <ClubFilterSheet fixtures={snapshot.fixtures} {...filterSheet} />
     </>
   );
 }

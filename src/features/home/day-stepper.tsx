@@ -5,7 +5,6 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getOtherCalendar } from '../../domain/calendar';
 import type { IsoDate } from '../../domain/time';
 import { useFormatter } from '../../i18n';
 import { useSetting } from '../../storage';
@@ -21,7 +20,7 @@ interface DayStepperProps {
 
 export function DayStepper({ date, today, onStep, onReset }: DayStepperProps): ReactNode {
   const { t } = useLingui();
-  const { formatDate, getDayName, joinDetails } = useFormatter();
+  const { getDayName, formatBothDates } = useFormatter();
   const calendar = useSetting('primaryCalendar');
   return (
     <View style={styles.stepper}>
@@ -42,10 +41,7 @@ export function DayStepper({ date, today, onStep, onReset }: DayStepperProps): R
         </Text>
         {date !== today && (
           <Text variant="micro" font="regular" color="textSecondary" isCentered>
-            {joinDetails([
-              formatDate(date, calendar),
-              formatDate(date, getOtherCalendar(calendar)),
-            ])}
+            {formatBothDates(date, calendar)}
           </Text>
         )}
       </View>

@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
-import { StatisticsCard } from '../../components/statistics-card';
+import { StatisticsCard } from '../../components';
 import { calculateMoonAgeDays } from '../../domain/moon';
 import { useFormatter } from '../../i18n';
 import type { MoonDay } from './use-moon-days';

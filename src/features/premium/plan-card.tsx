@@ -1,12 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Offering } from '../../domain/premium';
 import { useFormatter } from '../../i18n';
-import { createStylesHook, Icon, RADIUS, SPACING, Text, Touchable } from '../../ui';
+import { createStylesHook, Icon, RADIUS, SelectionMark, SPACING, Text, Touchable } from '../../ui';
 import { usePlanText } from './plan-text';
 
 interface PlanCardProps {
@@ -37,11 +36,7 @@ export function PlanCard({
       style={[styles.card, isSelected && styles.selectedCard]}
       testID={offering.productId}
     >
-      {isSelected ? (
-        <Icon glyph={CheckCircleIcon} color="primary" weight="fill" />
-      ) : (
-        <Icon glyph={CircleIcon} color="textSecondary" />
-      )}
+      <SelectionMark isSelected={isSelected} />
       <View style={styles.content}>
         <View style={styles.description}>
           <View style={styles.nameLine}>

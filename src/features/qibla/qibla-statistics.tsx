@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
-import { StatisticsCard } from '../../components/statistics-card';
+import { StatisticsCard } from '../../components';
 import { type QiblaDirection, roundAzimuth } from '../../domain/qibla';
 import { useFormatter } from '../../i18n';
 import type { CompassGuidance } from './start-compass';

@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
@@ -47,6 +49,11 @@ export function AboutScreen(): ReactNode {
               icon={DeviceMobileIcon}
               title={t`Your data stays on your phone`}
               subtitle={t`It is left out of cloud backups too.`}
+            />
+            <LinkRow
+              icon={ShieldCheckIcon}
+              title={t`Privacy policy`}
+              onPress={() => router.push('/privacy')}
             />
           </RowGroup>
         </Section>

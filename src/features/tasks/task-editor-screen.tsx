@@ -3,8 +3,8 @@ import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
 
-import { OrganizerGate } from '../../components';
-import { DateRow, DiscardSheet } from '../../components/events';
+import { DateRow, DiscardSheet } from '../../components';
+import { OrganizerGate } from '../../components/events';
 import { useOrganizer } from '../../storage';
 import {
   Button,

@@ -1,7 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +7,7 @@ import { getTaskGroup, type Task } from '../../domain/tasks';
 import type { IsoDate } from '../../domain/time';
 import { useFormatter } from '../../i18n';
 import { useSetting } from '../../storage';
-import { Icon, SIZE, SPACING, Text, Touchable } from '../../ui';
+import { SelectionMark, SIZE, SPACING, Text, Touchable } from '../../ui';
 import { useTaskActions } from './use-task-actions';
 
 interface TaskRowProps {
@@ -36,11 +34,7 @@ export function TaskRow({ task, today, listDate }: TaskRowProps): ReactNode {
         onPress={() => saveTask({ ...task, isDone: !isDone })}
         style={styles.checkbox}
       >
-        {isDone ? (
-          <Icon glyph={CheckCircleIcon} color="primary" weight="fill" />
-        ) : (
-          <Icon glyph={CircleIcon} color="textSecondary" />
-        )}
+        <SelectionMark isSelected={isDone} />
       </Touchable>
       <Touchable
         onPress={() => router.push({ pathname: '/tasks/edit', params: { id } })}

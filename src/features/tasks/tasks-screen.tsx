@@ -5,7 +5,8 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OrganizerGate, useToday } from '../../components';
+import { useToday } from '../../components';
+import { OrganizerGate } from '../../components/events';
 import { compareTasks, getTaskGroup, TASK_GROUPS, type TaskGroup } from '../../domain/tasks';
 import { useOrganizer, usePhoneTimeZone } from '../../storage';
 import {

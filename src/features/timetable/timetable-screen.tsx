@@ -6,7 +6,7 @@ import { CalendarSwitch, MonthPicker, PickerHeader, useToday } from '../../compo
 import { addMonths, listMonthDates } from '../../domain/calendar';
 import { useFormatter } from '../../i18n';
 import { useSavedLocation, useSetting } from '../../storage';
-import { ContentColumn, Screen, ScreenHeader, Sheet, SPACING } from '../../ui';
+import { ContentColumn, Screen, ScreenHeader, Sheet, SPACING, useSheetState } from '../../ui';
 import { ExportTimetableButton } from '../backup';
 import { MonthTable } from './month-table';
 
@@ -17,7 +17,7 @@ export function TimetableScreen(): ReactNode {
   const today = useToday(useSavedLocation().timeZone);
   const [calendar, setCalendar] = useState(useSetting('primaryCalendar'));
   const [dateInMonth, setDateInMonth] = useState(today);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [picker, openPicker] = useSheetState();
   const dates = useMemo(
     () => listMonthDates(dateInMonth, calendar, hijriAdjustmentDays),
     [dateInMonth, calendar, hijriAdjustmentDays],
@@ -39,17 +39,17 @@ export function TimetableScreen(): ReactNode {
           previousLabel={t`Previous month`}
           nextLabel={t`Next month`}
           onStep={stepMonth}
-          onPressTitle={() => setIsPickerOpen(true)}
+          onPressTitle={openPicker}
         />
       </ContentColumn>
       <MonthTable dates={dates} calendar={calendar} today={today} onSwipe={stepMonth} />
-      <Sheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} title={t`Choose a month`}>
+      <Sheet {...picker} title={t`Choose a month`}>
         <MonthPicker
           date={dateInMonth}
           calendar={calendar}
           onSelect={(date) => {
             setDateInMonth(date);
-            setIsPickerOpen(false);
+            picker.onClose();
           }}
         />
       </Sheet>

@@ -1,9 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import { ImageBrokenIcon } from 'phosphor-react-native/src/icons/ImageBroken';
 import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 
-import { Button, IconButton, Screen, ScreenHeader, ScreenScrollView, StatusView } from '../../ui';
+import {
+  Button,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+  StatusView,
+  useSheetState,
+} from '../../ui';
 import { HelpSheet } from './help-sheet';
 import { useWallpaperFonts } from './use-wallpaper-fonts';
 import { WallpaperEditor } from './wallpaper-editor';
@@ -11,8 +19,7 @@ import { WallpaperEditor } from './wallpaper-editor';
 export function StudioScreen(): ReactNode {
   const { t } = useLingui();
   const { fonts, hasFailed, retryLoading } = useWallpaperFonts();
-  const [isHelpOpen, setIsHelpOpen] = useState(false);
-  const openHelp = (): void => setIsHelpOpen(true);
+  const [helpSheet, openHelp] = useSheetState();
   return (
     <Screen>
       <ScreenHeader title={t`Lock screen studio`}>
@@ -31,7 +38,7 @@ export function StudioScreen(): ReactNode {
       ) : (
         <WallpaperEditor fonts={fonts} onOpenHelp={openHelp} />
       )}
-      <HelpSheet isOpen={isHelpOpen} onClose={() => setIsHelpOpen(false)} />
+      <HelpSheet {...helpSheet} />
     </Screen>
   );
 }

@@ -8,7 +8,8 @@ import {
   MAX_OFFSET_MINUTES,
   PRE_ALERT_MINUTES,
 } from '../../domain/alerts';
-import { createGroupSchema, createIntegerSchema } from '../field-schemas';
+import { createIntegerSchema } from '../../domain/math';
+import { createGroupSchema } from '../group-schema';
 
 const prayerAlertSchema = createGroupSchema(
   v.object({

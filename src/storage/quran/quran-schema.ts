@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
+import { createIntegerSchema } from '../../domain/math';
 import { AYAH_COUNT, PAGE_COUNT } from '../../domain/quran';
 import { isIsoDate } from '../../domain/time';
-import { createGroupSchema, createIntegerSchema } from '../field-schemas';
+import { createGroupSchema } from '../group-schema';
 
 export const QURAN_TEXT_SIZES = { minimum: 20, maximum: 56, step: 4, default: 28 };
 

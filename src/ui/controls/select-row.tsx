@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 
 import { RowGroup } from '../layout/card';
 import { LinkRow, RadioRow, type RowLabelProps } from '../layout/row';
 import { Sheet, type SheetProps } from '../layout/sheet';
+import { useSheetState } from '../layout/use-sheet-state';
 import { Text } from '../text';
 
 export interface SelectOption<Value> extends RowLabelProps {
@@ -20,7 +21,7 @@ interface SelectProps<Value> {
 type OptionValue = string | number | null;
 
 /** A sheet of exclusive options that closes when one is chosen. */
-export function SelectSheet<Value extends OptionValue>({
+function SelectSheet<Value extends OptionValue>({
   description,
   options,
   selectedValue,
@@ -62,7 +63,7 @@ export function SelectRow<Value extends OptionValue>({
   testID,
   ...select
 }: SelectProps<Value> & RowLabelProps & { testID?: string }): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  const [sheet, openSheet] = useSheetState();
   const selectedOption = select.options.find(({ value }) => value === select.selectedValue);
   return (
     <>
@@ -71,10 +72,10 @@ export function SelectRow<Value extends OptionValue>({
         subtitle={subtitle}
         icon={icon}
         value={selectedOption?.title}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
         testID={testID}
       />
-      <SelectSheet {...select} title={title} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <SelectSheet {...select} title={title} {...sheet} />
     </>
   );
 }

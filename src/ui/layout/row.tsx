@@ -25,6 +25,23 @@ interface RowProps extends RowLabelProps {
   accessory?: ReactNode;
 }
 
+/** The text of a row. It takes the spare width. */
+export function RowLabel({
+  title,
+  subtitle,
+}: Pick<RowLabelProps, 'title' | 'subtitle'>): ReactNode {
+  return (
+    <View style={styles.label}>
+      <Text>{title}</Text>
+      {subtitle !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 export function Row({
   title,
   subtitle,
@@ -37,14 +54,7 @@ export function Row({
     <View style={styles.row}>
       {icon && <Icon glyph={icon} color={iconColor} />}
       <View style={styles.content}>
-        <View style={styles.label}>
-          <Text>{title}</Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-          )}
-        </View>
+        <RowLabel title={title} subtitle={subtitle} />
         {children}
       </View>
       {accessory}
@@ -80,6 +90,14 @@ export function LinkRow({
   );
 }
 
+export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
+  return isSelected ? (
+    <Icon glyph={CheckCircleIcon} color="primary" weight="fill" />
+  ) : (
+    <Icon glyph={CircleIcon} color="textSecondary" />
+  );
+}
+
 /** One of several exclusive options. */
 export function RadioRow({
   isSelected,
@@ -88,11 +106,6 @@ export function RadioRow({
   ...label
 }: PressableRowProps & { isSelected: boolean }): ReactNode {
   const { colors } = useTheme();
-  const indicator = isSelected ? (
-    <Icon glyph={CheckCircleIcon} color="primary" weight="fill" />
-  ) : (
-    <Icon glyph={CircleIcon} color="textSecondary" />
-  );
   return (
     <Touchable
       role="radio"
@@ -102,7 +115,7 @@ export function RadioRow({
       style={isSelected && { backgroundColor: colors.primaryContainer }}
       testID={testID}
     >
-      <Row {...label} accessory={indicator} />
+      <Row {...label} accessory={<SelectionMark isSelected={isSelected} />} />
     </Touchable>
   );
 }

@@ -1,15 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 
 import { useToday } from '../../../components';
 import { useOrganizer, usePhoneTimeZone } from '../../../storage';
-import { LinkRow, Row } from '../../../ui';
+import { LinkRow, Row, useSheetState } from '../../../ui';
 import { ExportEventsSheet } from './export-events-sheet';
 
 export function ExportAllRow(): ReactNode {
   const { t } = useLingui();
-  const [isOpen, setIsOpen] = useState(false);
+  const [sheet, openSheet] = useSheetState();
   const { events, status } = useOrganizer();
   const today = useToday(usePhoneTimeZone());
   const title = t`Export all events`;
@@ -29,12 +29,12 @@ export function ExportAllRow(): ReactNode {
         icon={ExportIcon}
         title={title}
         subtitle={t`For another calendar app`}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
         testID="export-all"
       />
       <ExportEventsSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
+        {...sheet}
+
         title={title}
         events={events}
         fileName={`events-${today}.ics`}

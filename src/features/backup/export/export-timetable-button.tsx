@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 
 import { getOtherCalendar } from '../../../domain/calendar';
 import { exportTimetable } from '../../../domain/icalendar';
@@ -12,7 +12,7 @@ import type { IsoDate } from '../../../domain/time';
 import { getPrayerName, METHOD_NAMES, useFormatter } from '../../../i18n';
 import { type TextFile, useServices } from '../../../services';
 import { useSavedLocation, useSetting } from '../../../storage';
-import { IconButton, Row, RowGroup } from '../../../ui';
+import { IconButton, Row, RowGroup, useSheetState } from '../../../ui';
 import { ExportSheet } from './export-sheet';
 
 /** `dates` are consecutive, and there is at least one. */
@@ -23,7 +23,7 @@ export function ExportTimetableButton({ dates }: { dates: IsoDate[] }): ReactNod
   const location = useSavedLocation();
   const settings = useSetting('prayer');
   const calendar = useSetting('primaryCalendar');
-  const [isOpen, setIsOpen] = useState(false);
+  const [sheet, openSheet] = useSheetState();
   const range = [getElement(dates, 0), getElement(dates, dates.length - 1)] as const;
   const title = t`Export prayer times`;
 
@@ -42,15 +42,10 @@ export function ExportTimetableButton({ dates }: { dates: IsoDate[] }): ReactNod
 
   return (
     <>
-      <IconButton
-        icon={ExportIcon}
-        label={title}
-        onPress={() => setIsOpen(true)}
-        testID="export-timetable"
-      />
+      <IconButton icon={ExportIcon} label={title} onPress={openSheet} testID="export-timetable" />
       <ExportSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
+        {...sheet}
+
         title={title}
         createFile={createFile}
       >

@@ -8,7 +8,6 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CardPair } from '../../../components';
-import { useSheetState } from '../../../components/events';
 import type { EditScope, Occurrence } from '../../../domain/events';
 import { useFormatter } from '../../../i18n';
 import { describeRecurrence } from '../../../i18n/events';
@@ -21,6 +20,7 @@ import {
   Sheet,
   SPACING,
   useBottomPadding,
+  useSheetState,
 } from '../../../ui';
 
 type EventAction = 'edit' | 'delete';

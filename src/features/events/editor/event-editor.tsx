@@ -3,7 +3,7 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { DiscardSheet, useSheetState } from '../../../components/events';
+import { DiscardSheet } from '../../../components';
 import type { Conflict, DraftError, EditTarget, EventDraft } from '../../../domain/events';
 import {
   Banner,
@@ -14,6 +14,7 @@ import {
   SIZE,
   TextField,
   useBottomPadding,
+  useSheetState,
 } from '../../../ui';
 import { ConflictSheet } from './conflicts/conflict-sheet';
 import { RecurrenceSection } from './recurrence/recurrence-section';

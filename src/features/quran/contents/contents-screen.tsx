@@ -9,6 +9,7 @@ import {
   Screen,
   ScreenHeader,
   SearchField,
+  useSheetState,
 } from '../../../ui';
 import { openPage } from '../open-reader';
 import { PageNumberSheet } from '../page-number-sheet';
@@ -18,7 +19,7 @@ import { SearchResults } from './search-results';
 export function ContentsScreen(): ReactNode {
   const { t } = useLingui();
   const [query, setQuery] = useState('');
-  const [isPageSheetOpen, setIsPageSheetOpen] = useState(false);
+  const [pageSheet, openPageSheet] = useSheetState();
   const deferredQuery = useDeferredValue(query.trim());
   return (
     <Screen>
@@ -26,7 +27,7 @@ export function ContentsScreen(): ReactNode {
         <IconButton
           icon={HashIcon}
           label={t`Go to a page`}
-          onPress={() => setIsPageSheetOpen(true)}
+          onPress={openPageSheet}
           testID="go-to-page"
         />
       </ScreenHeader>
@@ -39,8 +40,8 @@ export function ContentsScreen(): ReactNode {
       <PageNumberSheet
         title={t`Go to a page`}
         submitLabel={t`Open the page`}
-        isOpen={isPageSheetOpen}
-        onClose={() => setIsPageSheetOpen(false)}
+        {...pageSheet}
+
         onSubmit={openPage}
       />
     </Screen>

@@ -4,12 +4,19 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { SheetState } from '../../../../components/events';
 import type { Conflict } from '../../../../domain/events';
 import { useFormatter } from '../../../../i18n';
 import { describeConflictDates } from '../../../../i18n/events';
 import { useSetting } from '../../../../storage';
-import { Button, createStylesHook, Icon, RADIUS, Sheet, SIZE } from '../../../../ui';
+import {
+  Button,
+  createStylesHook,
+  Icon,
+  RADIUS,
+  Sheet,
+  type SheetState,
+  SIZE,
+} from '../../../../ui';
 import { SheetHeader } from '../sheet-header';
 import { ConflictList } from './conflict-list';
 import { ConflictTimeline } from './conflict-timeline';

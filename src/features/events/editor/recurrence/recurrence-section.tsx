@@ -4,13 +4,12 @@ import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CalendarSwitch, useToday } from '../../../../components';
-import { DateRow, useSheetState } from '../../../../components/events';
+import { CalendarSwitch, DateRow, useToday } from '../../../../components';
 import { dependsOnCalendar } from '../../../../domain/events';
 import { useFormatter } from '../../../../i18n';
 import { describeRecurrence } from '../../../../i18n/events';
 import { usePhoneTimeZone } from '../../../../storage';
-import { FieldError, LinkRow, RowGroup } from '../../../../ui';
+import { FieldError, LinkRow, RowGroup, useSheetState } from '../../../../ui';
 import { GroupPanel } from '../../group-panel';
 import { NextDates } from '../../next-dates';
 import { PickerSheet } from '../picker-sheet';

@@ -4,11 +4,10 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 
-import { useSheetState } from '../../../../components/events';
 import { ALL_DAY_REMINDER_MINUTE_OF_DAY, MAX_REMINDER_COUNT } from '../../../../domain/events';
 import { useFormatter } from '../../../../i18n';
 import { describeLeadTime } from '../../../../i18n/events';
-import { Chip, Row, RowGroup, Sheet } from '../../../../ui';
+import { Chip, Row, RowGroup, Sheet, useSheetState } from '../../../../ui';
 import { DeliveryBanner } from '../../../alerts';
 import { GroupPanel } from '../../group-panel';
 import { ChipList } from '../chip-list';

@@ -2,12 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { type ReactNode, useState } from 'react';
 
-import { useSheetState } from '../../../../components/events';
 import { createClockRange, getClockRangeMinutes, isOvernight } from '../../../../domain/events';
 import { useFormatter } from '../../../../i18n';
 import { describeOccurrenceTime } from '../../../../i18n/events';
 import { useSetting } from '../../../../storage';
-import { Chip, Row, SegmentedControl, Text } from '../../../../ui';
+import { Chip, Row, SegmentedControl, Text, useSheetState } from '../../../../ui';
 import { ChipList } from '../chip-list';
 import { PickerSheet } from '../picker-sheet';
 import type { FormSectionProps } from '../use-event-form';

@@ -3,12 +3,11 @@ import { HourglassIcon } from 'phosphor-react-native/src/icons/Hourglass';
 import type { ReactNode } from 'react';
 
 import { PRAYER_ICONS } from '../../../../components';
-import { useSheetState } from '../../../../components/events';
 import type { PrayerEventTime } from '../../../../domain/events';
 import { MINUTES_PER_DAY } from '../../../../domain/time';
 import { PRAYER_NAMES, useFormatter } from '../../../../i18n';
 import { describePrayerOffset, formatMinutes, formatTimeRange } from '../../../../i18n/events';
-import { Divider, LinkRow, Row, Stepper } from '../../../../ui';
+import { Divider, LinkRow, Row, Stepper, useSheetState } from '../../../../ui';
 import { PickerSheet } from '../picker-sheet';
 import type { FormSectionProps } from '../use-event-form';
 import { PrayerOffsetPicker } from './prayer-offset-picker';

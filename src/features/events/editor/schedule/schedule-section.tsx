@@ -5,7 +5,7 @@ import { SunIcon } from 'phosphor-react-native/src/icons/Sun';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DateRow } from '../../../../components/events';
+import { DateRow } from '../../../../components';
 import { movePattern } from '../../../../domain/events';
 import { addDays, countDaysBetween, type IsoDate } from '../../../../domain/time';
 import { useSetting } from '../../../../storage';

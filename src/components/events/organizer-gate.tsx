@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useOrganizer } from '../storage';
-import { ScreenScrollView, useTheme } from '../ui';
-import { OrganizerError } from './events';
+import { useOrganizer } from '../../storage';
+import { ScreenScrollView, useTheme } from '../../ui';
+import { OrganizerError } from './organizer-error';
 
 /** Renders `children` once the events and tasks are loaded. */
 export function OrganizerGate({ children }: { children: ReactNode }): ReactNode {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { SheetProps } from '../../ui';
+import type { SheetProps } from './sheet';
 
 export type SheetState = Pick<SheetProps, 'isOpen' | 'onClose'>;
 

@@ -1,7 +1,5 @@
 import * as v from 'valibot';
 
-export { createIntegerSchema, createNumberSchema } from '../domain/math';
-
 /** For a nested object whose fields all have fallbacks: if it is missing or no object, they all apply. */
 export function createGroupSchema<Group>(
   schema: v.GenericSchema<unknown, Group>,

@@ -1,9 +1,17 @@
 import type { ReactNode } from 'react';
 
 import type { IsoDate } from '../../domain/time';
-import { Button, LinkRow, Row, type RowLabelProps, Sheet, Touchable } from '../../ui';
-import { DatePicker, DualDate } from '../dates';
-import { useSheetState } from './use-sheet-state';
+import {
+  Button,
+  LinkRow,
+  Row,
+  type RowLabelProps,
+  Sheet,
+  Touchable,
+  useSheetState,
+} from '../../ui';
+import { DatePicker } from './date-picker';
+import { DualDate } from './dual-date';
 
 interface DateRowProps extends RowLabelProps {
   date: IsoDate | null;

@@ -3,7 +3,7 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 
-import { Button, Sheet, Text } from '../../ui';
+import { Button, Sheet, Text } from '../ui';
 
 /** Asks before the screen is left by any means: Close, the back gesture or Android's back button. */
 export function DiscardSheet({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactNode {
