@@ -14,6 +14,7 @@ import type { Scenarios } from './scenario';
 import { SETTINGS_SCENARIOS } from './settings';
 import { TASK_SCENARIOS } from './tasks';
 import { TOOLS_SCENARIOS } from './tools';
+import { USER_SCENARIOS } from './users';
 import { WALLPAPER_SCENARIOS } from './wallpaper';
 
 export const SCENARIOS: Scenarios = {
@@ -33,4 +34,5 @@ export const SCENARIOS: Scenarios = {
   ...BACKUP_SCENARIOS,
   ...TASK_SCENARIOS,
   ...TOOLS_SCENARIOS,
+  ...USER_SCENARIOS,
 };

@@ -33,3 +33,4 @@ export const TORONTO = buildLocation(
   [43.6532, -79.3832],
   'America/Toronto',
 );
+export const JEDDAH = buildLocation(['Jeddah', 'جدة'], 'SA', [21.4901, 39.1862], 'Asia/Riyadh');

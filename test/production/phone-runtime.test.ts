@@ -17,11 +17,13 @@ import { createMockConnection } from '../support/mock-sqlite-connection';
 import { launchApp, pressButton } from '../support/render-app';
 import { startRuntime } from '../support/runtime';
 
-// The production services, with nothing replaced but the Expo modules under them.
+// The production services, with nothing replaced but the native modules under them.
 jest.mock('expo-iap');
 jest.mock('expo-localization');
 jest.mock('expo-location');
 jest.mock('expo-sensors');
+// MMKV switches to its own in-memory store under Jest, but still imports this module.
+jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-constants', () => ({

@@ -17,30 +17,36 @@ import { Button, RADIUS, SIZE, SPACING } from '../../ui';
 
 // Continues behind the panel's rounded corners.
 const GROUND_HEIGHT = RADIUS.sheet + 14;
-const SCENE_HEIGHT = MOSQUE_HEIGHT + GROUND_HEIGHT;
 // On a wider screen the scene is enlarged.
 const MAX_SCENE_WIDTH = 480;
+const COMPACT_SCALE = 0.5;
 const CRESCENT_COLOR = '#FFF3D1';
 const CRESCENT_PATH = 'M-9 -22A23.5 23.5 0 1 0 19 15A26 26 0 0 1 -9 -22Z';
 
-export function MosqueScene({ hasCrescent }: { hasCrescent: boolean }): ReactNode {
+interface MosqueSceneProps {
+  hasCrescent: boolean;
+  isCompact: boolean;
+}
+
+export function MosqueScene({ hasCrescent, isCompact }: MosqueSceneProps): ReactNode {
   const { width } = useSafeAreaFrame();
-  const scale = Math.max(width / MAX_SCENE_WIDTH, 1);
+  const scale = isCompact ? COMPACT_SCALE : Math.max(width / MAX_SCENE_WIDTH, 1);
   const sceneWidth = width / scale;
+  const sceneHeight = MOSQUE_HEIGHT + GROUND_HEIGHT / scale;
   return (
     <View style={styles.scene}>
       {hasCrescent && <Crescent />}
       <View aria-hidden style={styles.mosque}>
         <Svg
           width={width}
-          height={SCENE_HEIGHT * scale}
-          viewBox={`${-sceneWidth / 2} ${-MOSQUE_HEIGHT} ${sceneWidth} ${SCENE_HEIGHT}`}
+          height={sceneHeight * scale}
+          viewBox={`${-sceneWidth / 2} ${-MOSQUE_HEIGHT} ${sceneWidth} ${sceneHeight}`}
         >
           <Path d={HILLS_PATH} fill={MOSQUE_COLORS.hills} opacity={0.5} />
           <Path d={MOSQUE_PATH} fill={MOSQUE_COLORS.silhouette} />
           <Path d={MOSQUE_WINDOWS_PATH} fill={MOSQUE_COLORS.windows} />
           <Path
-            d={`M${-sceneWidth / 2} -1h${sceneWidth}V${GROUND_HEIGHT}h${-sceneWidth}Z`}
+            d={`M${-sceneWidth / 2} -1h${sceneWidth}V${sceneHeight}h${-sceneWidth}Z`}
             fill={MOSQUE_COLORS.silhouette}
           />
         </Svg>
@@ -85,7 +91,7 @@ function LanguageSwitch(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scene: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SIZE.row },
+  scene: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SIZE.touchTarget },
   mosque: { marginBottom: -RADIUS.sheet },
   crescent: {
     position: 'absolute',

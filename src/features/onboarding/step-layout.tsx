@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MOSQUE_COLORS, Sky } from '../../components';
 import { getElement } from '../../domain/math';
@@ -10,6 +11,8 @@ import { createStylesHook, HeroScreen, RADIUS, SPACING, Text } from '../../ui';
 import { MosqueScene } from './mosque-scene';
 
 const STEP_SKIES: PrayerTimeName[] = ['fajr', 'sunrise', 'maghrib'];
+// On a shorter screen the picture and the title shrink, to keep the buttons in view.
+const MIN_FULL_SIZE_HEIGHT = 780;
 const DOT_SIZE = 6;
 
 interface StepLayoutProps {
@@ -21,17 +24,23 @@ interface StepLayoutProps {
 
 export function StepLayout({ stepIndex, title, message, children }: StepLayoutProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useSafeAreaFrame().height < MIN_FULL_SIZE_HEIGHT;
   const skyPeriod = getElement(STEP_SKIES, stepIndex);
   return (
     <HeroScreen
       backdrop={<Sky period={skyPeriod} />}
       overscrollColor={MOSQUE_COLORS.silhouette}
-      hero={<MosqueScene hasCrescent={skyPeriod !== 'sunrise'} />}
+      hero={<MosqueScene hasCrescent={skyPeriod !== 'sunrise'} isCompact={isCompact} />}
       flexiblePart="hero"
     >
       <StepIndicator stepIndex={stepIndex} />
       <View style={styles.introduction}>
-        <Text role="heading" variant="title" isCentered style={styles.title}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'headline' : 'title'}
+          isCentered
+          style={styles.title}
+        >
           {title}
         </Text>
         <Text color="textSecondary" isCentered>

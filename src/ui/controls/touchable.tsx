@@ -38,7 +38,11 @@ export function Touchable({
       role="button"
       disabled={disabled}
       onPress={handlePress}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        disabled && !props['aria-busy'] && styles.disabled,
+      ]}
       {...props}
     />
   );
