@@ -6,7 +6,6 @@ import * as Iap from 'expo-iap';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
-import { Accelerometer, Magnetometer } from 'expo-sensors';
 import { openDatabaseSync } from 'expo-sqlite';
 import { AppState, Platform } from 'react-native';
 
@@ -21,7 +20,14 @@ import { startRuntime } from '../support/runtime';
 jest.mock('expo-iap');
 jest.mock('expo-localization');
 jest.mock('expo-location');
-jest.mock('expo-sensors');
+jest.mock('expo-sensors', () => {
+  const sensor = {
+    isAvailableAsync: async () => true,
+    setUpdateInterval: jest.fn(),
+    addListener: () => ({ remove: jest.fn() }),
+  };
+  return { Accelerometer: sensor, Magnetometer: sensor };
+});
 // MMKV switches to its own in-memory store under Jest, but still imports this module.
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('expo-audio', () => ({}));
@@ -64,16 +70,15 @@ beforeEach(() => {
   Location.getCurrentPositionAsync.mockResolvedValue({ coords: RIYADH });
   Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
   Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
-  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([]);
+  Notifications.getAllScheduledNotificationsAsync.mockImplementation(async () =>
+    Notifications.scheduleNotificationAsync.mock.calls.flat(),
+  );
   Notifications.getNotificationChannelsAsync.mockResolvedValue([]);
   Notifications.getPresentedNotificationsAsync.mockResolvedValue([]);
   Notifications.addNotificationResponseReceivedListener.mockReturnValue(SUBSCRIPTION);
   Iap.initConnection.mockResolvedValue(true);
+  Iap.fetchProducts.mockResolvedValue([{ id: 'premium_lifetime', price: 1, displayPrice: '$1' }]);
   Iap.getAvailablePurchases.mockResolvedValue([]);
-  [Accelerometer, Magnetometer].forEach((sensor) => {
-    sensor.isAvailableAsync.mockResolvedValue(true);
-    sensor.addListener.mockReturnValue(SUBSCRIPTION);
-  });
 });
 
 describe('a first launch', () => {
