@@ -58,3 +58,11 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* A covered screen keeps its layout on a phone. Without a size, a virtualized list mounts every row. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  opacity: 0;
+  pointer-events: none !important;
+  z-index: -1;
+}

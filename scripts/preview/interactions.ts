@@ -64,6 +64,6 @@ export const INTERACTIONS: Interaction[] = [
   pressText('Method', 'Method: open'),
   pressTestId('method-egypt', 'Method: select'),
   BACK,
-  pressText('Alerts', 'Alerts: open'),
+  pressText('Prayer alerts', 'Alerts: open'),
   pressTestId('segment-silent', 'Alerts: change a mode'),
 ];

@@ -1,9 +1,9 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { getLocalDate, type IsoDate, MS_PER_MINUTE } from '../domain/time';
 import { useServices } from '../services';
-import { useIsForeground } from '../storage';
+import { useIsForeground, useStores } from '../storage';
 
 /** Returns whether the screen is focused and the app is in the foreground. */
 export function useIsScreenVisible(): boolean {
@@ -17,23 +17,32 @@ function useClockValue<Value extends string | number>(
   selectValue: (now: Date) => Value,
 ): Value {
   const { clock } = useServices();
-  const isVisible = useIsScreenVisible();
+  const { device } = useStores();
+  const navigation = useNavigation();
+  // Listens for visibility instead of rendering with it, so that navigating renders no screen again.
   const subscribeToTicks = useCallback(
     (onTick: () => void) => {
       let timeoutId: ReturnType<typeof setTimeout> | undefined;
-      function scheduleTick(): void {
-        const delayMs = intervalMs - (clock.getNow().getTime() % intervalMs);
-        timeoutId = setTimeout(() => {
-          scheduleTick();
+      function restartTicks(): void {
+        clearTimeout(timeoutId);
+        if (navigation.isFocused() && device.getState().isForeground) {
+          timeoutId = setTimeout(
+            restartTicks,
+            intervalMs - (clock.getNow().getTime() % intervalMs),
+          );
           onTick();
-        }, delayMs);
+        }
       }
-      if (isVisible) {
-        scheduleTick();
-      }
-      return () => clearTimeout(timeoutId);
+      restartTicks();
+      const stopFunctions = [
+        () => clearTimeout(timeoutId),
+        navigation.addListener('focus', restartTicks),
+        navigation.addListener('blur', restartTicks),
+        device.subscribe(restartTicks),
+      ];
+      return () => stopFunctions.forEach((stopSubscription) => stopSubscription());
     },
-    [clock, intervalMs, isVisible],
+    [clock, device, intervalMs, navigation],
   );
   return useSyncExternalStore(subscribeToTicks, () => selectValue(clock.getNow()));
 }
