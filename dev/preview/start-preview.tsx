@@ -12,6 +12,7 @@ import { FakeFontFiles } from '../stand-ins/fake-font-files';
 import { browserFontFiles } from './browser-font-files';
 import { createBrowserServices } from './browser-services';
 import { CameraScene } from './camera-scene';
+import { hideCanvasKitHeap } from './canvaskit-heap';
 import { emulateFontScale } from './font-scale';
 import { PreviewRoot } from './preview-root';
 import { updateSafeAreaOnResize } from './safe-area';
@@ -49,6 +50,7 @@ function createServices(
 
 export function startPreview(): void {
   FakeFontFiles.source = browserFontFiles;
+  hideCanvasKitHeap();
   updateSafeAreaOnResize();
   window.previewScenarios = SCENARIOS;
   const parameters = v.safeParse(

@@ -62,7 +62,6 @@ textarea {
 /* A covered screen keeps its layout on a phone. Without a size, a virtualized list mounts every row. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  opacity: 0;
-  pointer-events: none !important;
+  content-visibility: hidden;
   z-index: -1;
 }

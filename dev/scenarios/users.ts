@@ -1,4 +1,4 @@
-import { JEDDAH, OSLO, RIYADH } from './locations';
+import { JEDDAH, OSLO } from './locations';
 import { createMixedSeries } from './sample-series';
 import type { Scenarios } from './scenario';
 

@@ -12,11 +12,15 @@ declare global {
   interface Window {
     /** From the last input to the end of the main thread's work on the next frame. */
     responseMs: Promise<number>;
+    /** Since the last input. The browser reports only tasks of 50 ms or more. */
+    longestTaskMs: number;
   }
 }
 
-/** Durations by interaction name. */
-type Timings = Map<string, number>;
+type Timing = Record<'responseMs' | 'longestTaskMs', number>;
+
+/** By interaction name. */
+type Timings = Map<string, Timing>;
 
 const { values: options } = parseArgs({
   options: {
@@ -32,8 +36,15 @@ const TIMER_SCRIPT = `
     scheduler.postTask(() => resolve(performance.now() - startMs), { priority: 'user-blocking' });
   }));
   for (const type of ['click', 'input']) {
-    addEventListener(type, () => { window.responseMs = measureUntilFrame(performance.now()); }, true);
+    addEventListener(type, () => {
+      window.longestTaskMs = 0;
+      window.responseMs = measureUntilFrame(performance.now());
+    }, true);
   }
+  window.longestTaskMs = 0;
+  new PerformanceObserver((list) => {
+    window.longestTaskMs = Math.max(window.longestTaskMs, ...list.getEntries().map((task) => task.duration));
+  }).observe({ type: 'longtask' });
   window.responseMs = new Promise((resolve) => {
     new MutationObserver((_, observer) => {
       if (document.querySelector('[role=timer]')) {
@@ -43,18 +54,23 @@ const TIMER_SCRIPT = `
     }).observe(document, { childList: true, subtree: true });
   });`;
 
+async function readTiming(page: Page): Promise<Timing> {
+  const responseMs = await page.evaluate(() => window.responseMs);
+  await waitUntilSettled(page);
+  return { responseMs, longestTaskMs: await page.evaluate(() => window.longestTaskMs) };
+}
+
 async function measureInteraction(
   page: Page,
   { locateControl, text }: Interaction,
-): Promise<number> {
+): Promise<Timing> {
   const control = locateControl(page)
     .and(page.locator(':not([aria-hidden=true] *)'))
     .filter({ visible: true })
     .first();
   await control.scrollIntoViewIfNeeded();
-  await waitUntilSettled(page);
-  await (text === undefined ? control.dispatchEvent('click') : control.fill(text));
-  return page.evaluate(() => window.responseMs);
+  await (text === undefined ? control.click() : control.fill(text));
+  return readTiming(page);
 }
 
 async function measureSession(browser: Browser, url: string): Promise<Timings> {
@@ -63,9 +79,7 @@ async function measureSession(browser: Browser, url: string): Promise<Timings> {
   await devTools.send('Emulation.setCPUThrottlingRate', { rate: Number(options.throttling) });
   await page.addInitScript(TIMER_SCRIPT);
   await page.goto(url);
-  const timings: Timings = new Map([
-    ['Launch to Home', await page.evaluate(() => window.responseMs)],
-  ]);
+  const timings: Timings = new Map([['Launch to Home', await readTiming(page)]]);
   for (const interaction of INTERACTIONS) {
     const durationMs = await measureInteraction(page, interaction);
     if (interaction.name !== undefined) {
@@ -76,8 +90,8 @@ async function measureSession(browser: Browser, url: string): Promise<Timings> {
   return timings;
 }
 
-function getMedianMs(sessions: Timings[], name: string): number {
-  const durations = sessions.flatMap((timings) => timings.get(name) ?? []);
+function getMedianMs(sessions: Timings[], name: string, key: keyof Timing): number {
+  const durations = sessions.flatMap((timings) => timings.get(name)?.[key] ?? []);
   return getElement(
     durations.sort((first, second) => first - second),
     Math.floor(durations.length / 2),
@@ -87,7 +101,7 @@ function getMedianMs(sessions: Timings[], name: string): number {
 async function printReport(): Promise<void> {
   const server = await startPreviewServer();
   const browser = await chromium.launch(getLaunchOptions());
-  const report: Record<string, Record<string, number>> = {};
+  const report: Record<string, Record<string, string>> = {};
   try {
     for (const eventCount of options.events.split(',')) {
       const sessions: Timings[] = [];
@@ -98,13 +112,14 @@ async function printReport(): Promise<void> {
         );
       }
       for (const name of getElement(sessions, 0).keys()) {
-        report[name] = {
-          ...report[name],
-          [`${eventCount} events, ms`]: Math.round(getMedianMs(sessions, name)),
-        };
+        const medians = (['responseMs', 'longestTaskMs'] as const).map((key) =>
+          getMedianMs(sessions, name, key).toFixed(0),
+        );
+        report[name] = { ...report[name], [`${eventCount} events`]: medians.join(' / ') };
       }
     }
   } finally {
+    console.log('Milliseconds to the next frame / longest task until idle');
     console.table(report);
     await browser.close();
     await server.close();

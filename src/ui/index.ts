@@ -24,6 +24,7 @@ export * from './feedback/toast';
 export * from './icon';
 export * from './layout/brand-card';
 export * from './layout/card';
+export * from './layout/deferred';
 export * from './layout/group-item';
 export * from './layout/hero-screen';
 export * from './layout/row';

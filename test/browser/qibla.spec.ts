@@ -1,4 +1,6 @@
-import { expect, test } from './fixtures';
+import { expect } from '@playwright/test';
+
+import { test } from './fixtures';
 
 test('faces the Qibla once the simulated phone is turned to it', async ({ page }) => {
   await page.setViewportSize({ width: 1200, height: 900 });

@@ -3,6 +3,7 @@ import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MoonAppearance } from '../../domain/moon';
+import { Deferred } from '../../ui';
 import { drawMoon } from './draw-moon';
 import { MOON_GLOW_RATIO } from './moon-shader';
 
@@ -48,8 +49,10 @@ export const Moon = memo(function Moon({
 }): ReactNode {
   const width = Math.ceil(diameter * MOON_GLOW_RATIO);
   return (
-    <View style={{ margin: (diameter - width) / 2 }}>
-      <MoonRow appearances={[appearance]} diameter={diameter} width={width} />
+    <View style={{ width, height: width, margin: (diameter - width) / 2 }}>
+      <Deferred>
+        <MoonRow appearances={[appearance]} diameter={diameter} width={width} />
+      </Deferred>
     </View>
   );
 });

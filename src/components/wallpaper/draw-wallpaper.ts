@@ -8,7 +8,8 @@ import {
   layOutWallpaper,
   type Wallpaper,
 } from '../../domain/wallpaper';
-import { BACKGROUND_SHADES, drawBackground } from './backgrounds';
+import { getBackgroundPicture } from './background-picture';
+import { BACKGROUND_SHADES } from './backgrounds';
 import { ICON_PATHS, ICON_VIEW_BOX_SIZE } from './icon-paths';
 import { blurBackdrop, createVerticalGradient, drawPath, drawTransformed } from './painting';
 import { createRectanglePath } from './shape-paths';
@@ -74,7 +75,7 @@ export function drawWallpaper(
     measureText(fonts, text, style),
   );
   drawTransformed(canvas, { scale: canvasWidth / sceneSize.width }, () => {
-    drawBackground(canvas, wallpaper.background, sceneSize);
+    canvas.drawPicture(getBackgroundPicture(wallpaper.background, sceneSize));
     items.forEach((item) => drawItem(canvas, item, wallpaper, fonts));
   });
 }

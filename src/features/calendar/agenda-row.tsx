@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { OccurrenceRow } from '../../components/events';
 import type { IsoDate } from '../../domain/time';
@@ -12,7 +12,7 @@ interface AgendaRowProps {
   today: IsoDate;
 }
 
-export function AgendaRow({ item, date, today }: AgendaRowProps): ReactNode {
+export const AgendaRow = memo(function AgendaRow({ item, date, today }: AgendaRowProps): ReactNode {
   switch (item.kind) {
     case 'occasion':
       return <OccasionRow occasion={item.occasion} />;
@@ -21,4 +21,4 @@ export function AgendaRow({ item, date, today }: AgendaRowProps): ReactNode {
     case 'task':
       return <TaskRow task={item.task} today={today} listDate={date} />;
   }
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TabularCalendarNote, useToday } from '../../components';
@@ -17,7 +17,9 @@ export function CalendarScreen(): ReactNode {
   const { status } = useOrganizer();
   const today = useToday(usePhoneTimeZone());
   const [date, selectDate] = useSelectedDate(today);
-  const items = useAgenda(date, today);
+  // The grid marks a pressed day at once, and the list follows.
+  const listDate = useDeferredValue(date);
+  const items = useAgenda(listDate, today);
   return (
     <Screen>
       <CalendarHeader date={date} onSelect={selectDate} />
@@ -27,7 +29,7 @@ export function CalendarScreen(): ReactNode {
         getItemType={(item) => item.kind}
         renderItem={({ item, index }) => (
           <GroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-            <AgendaRow item={item} date={date} today={today} />
+            <AgendaRow item={item} date={listDate} today={today} />
           </GroupItem>
         )}
         ListHeaderComponent={

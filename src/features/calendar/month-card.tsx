@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MonthGrid } from '../../components';
@@ -35,7 +35,7 @@ interface MonthCardProps {
   onSelect: (date: IsoDate) => void;
 }
 
-export function MonthCard({ date, onSelect }: MonthCardProps): ReactNode {
+export const MonthCard = memo(function MonthCard({ date, onSelect }: MonthCardProps): ReactNode {
   const calendar = useSetting('primaryCalendar');
   const { hijriAdjustmentDays } = useSetting('prayer');
   const markedDates = useMarkedDates(...getMonthBounds(date, calendar, hijriAdjustmentDays));
@@ -55,7 +55,7 @@ export function MonthCard({ date, onSelect }: MonthCardProps): ReactNode {
       </SwipeArea>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 6, paddingVertical: SPACING.sm },

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { expandOccurrences, getOccurrenceKey, type Occurrence } from '../../domain/events';
 import { listOccasions, type Occasion } from '../../domain/occasions';
@@ -14,8 +14,9 @@ export type AgendaItem = { key: string } & (
 
 /** Returns the occasions, events and tasks of `date`, in that order. */
 export function useAgenda(date: IsoDate, today: IsoDate): AgendaItem[] {
-  const { events, tasks } = useOrganizer();
-  const context = useExpansionContext();
+  // Deferred, since a save or a changed setting also updates the agendas of covered screens.
+  const { events, tasks } = useDeferredValue(useOrganizer());
+  const context = useDeferredValue(useExpansionContext());
   const timeZone = usePhoneTimeZone();
   const occurrences = useMemo(
     () => expandOccurrences(events, date, date, context),

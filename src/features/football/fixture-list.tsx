@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { SoccerBallIcon } from 'phosphor-react-native/src/icons/SoccerBall';
-import { type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type FeedSnapshot, useSelectedTeam } from '../../storage';
@@ -50,7 +50,7 @@ export function FixtureList({ listName, snapshot, refresh }: FixtureListProps): 
   );
 }
 
-function ListItem({ item }: { item: FixtureItem }): ReactNode {
+const ListItem = memo(function ListItem({ item }: { item: FixtureItem }): ReactNode {
   const { t } = useLingui();
   switch (item.kind) {
     case 'heading':
@@ -72,7 +72,7 @@ function ListItem({ item }: { item: FixtureItem }): ReactNode {
         </View>
       );
   }
-}
+});
 
 function EmptyList({ listName }: { listName: FixtureListName }): ReactNode {
   const { t } = useLingui();

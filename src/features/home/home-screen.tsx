@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { SKIES, Sky } from '../../components';
-import { BRAND_COLORS, HeroScreen, StarPattern } from '../../ui';
+import { BRAND_COLORS, Deferred, HeroScreen, StarPattern } from '../../ui';
 import { DeliveryBanner } from '../alerts';
 import { TimetableLink } from '../timetable';
 import { Countdown } from './countdown';
@@ -44,9 +44,11 @@ export function HomeScreen(): ReactNode {
       <DeliveryBanner />
       <MethodSuggestion />
       <DayTimes {...state} />
-      <HomeCards />
-      <NightTimesCard period={period} />
-      <TimetableLink />
+      <Deferred>
+        <HomeCards />
+        <NightTimesCard period={period} />
+        <TimetableLink />
+      </Deferred>
     </HeroScreen>
   );
 }

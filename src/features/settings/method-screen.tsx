@@ -12,6 +12,7 @@ import {
 import { METHOD_NAMES, useFormatter } from '../../i18n';
 import { useSavedLocation, useSetting, useStores } from '../../storage';
 import {
+  Deferred,
   RadioRow,
   Row,
   RowGroup,
@@ -40,21 +41,23 @@ export function MethodScreen(): ReactNode {
           <TimesPreview />
         </Section>
         <MethodSection title={t`Suggested for your location`} methodIds={[suggestedId]} />
-        <MethodSection title={t`Other methods`} methodIds={otherIds} />
-        <MethodSection title={t`Your own method`} methodIds={['custom']}>
-          <RowGroup>
-            <AngleRow
-              settingKey="customFajrDegrees"
-              icon={PRAYER_ICONS.fajr}
-              title={t`Fajr angle`}
-            />
-            <AngleRow
-              settingKey="customIshaDegrees"
-              icon={PRAYER_ICONS.isha}
-              title={t`Isha angle`}
-            />
-          </RowGroup>
-        </MethodSection>
+        <Deferred>
+          <MethodSection title={t`Other methods`} methodIds={otherIds} />
+          <MethodSection title={t`Your own method`} methodIds={['custom']}>
+            <RowGroup>
+              <AngleRow
+                settingKey="customFajrDegrees"
+                icon={PRAYER_ICONS.fajr}
+                title={t`Fajr angle`}
+              />
+              <AngleRow
+                settingKey="customIshaDegrees"
+                icon={PRAYER_ICONS.isha}
+                title={t`Isha angle`}
+              />
+            </RowGroup>
+          </MethodSection>
+        </Deferred>
       </ScreenScrollView>
     </Screen>
   );

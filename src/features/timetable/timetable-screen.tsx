@@ -6,7 +6,15 @@ import { CalendarSwitch, MonthPicker, PickerHeader, useToday } from '../../compo
 import { addMonths, listMonthDates } from '../../domain/calendar';
 import { useFormatter } from '../../i18n';
 import { useSavedLocation, useSetting } from '../../storage';
-import { ContentColumn, Screen, ScreenHeader, Sheet, SPACING, useSheetState } from '../../ui';
+import {
+  ContentColumn,
+  Deferred,
+  Screen,
+  ScreenHeader,
+  Sheet,
+  SPACING,
+  useSheetState,
+} from '../../ui';
 import { ExportTimetableButton } from '../backup';
 import { MonthTable } from './month-table';
 
@@ -42,7 +50,9 @@ export function TimetableScreen(): ReactNode {
           onPressTitle={openPicker}
         />
       </ContentColumn>
-      <MonthTable dates={dates} calendar={calendar} today={today} onSwipe={stepMonth} />
+      <Deferred>
+        <MonthTable dates={dates} calendar={calendar} today={today} onSwipe={stepMonth} />
+      </Deferred>
       <Sheet {...picker} title={t`Choose a month`}>
         <MonthPicker
           date={dateInMonth}

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { ImageBrokenIcon } from 'phosphor-react-native/src/icons/ImageBroken';
 import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import {
   Button,

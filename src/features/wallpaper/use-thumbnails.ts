@@ -12,7 +12,7 @@ type ThumbnailUris = Partial<Record<BackgroundId, string>>;
 
 export const THUMBNAIL_SIZE: Size = { width: 52, height: 98 };
 
-const PIXEL_RATIO = 3;
+const PIXEL_RATIO = 2;
 const THUMBNAIL_PIXEL_SIZE: Size = {
   width: PIXEL_RATIO * THUMBNAIL_SIZE.width,
   height: PIXEL_RATIO * THUMBNAIL_SIZE.height,

@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { RowGroup } from '../layout/card';
 import { LinkRow, RadioRow, type RowLabelProps } from '../layout/row';

@@ -1,13 +1,19 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { SIZE } from '../theme/metrics';
 import { useBottomPadding } from './screen';
 
 /** A virtualized list with the margins and maximum width of `ScreenScrollView`. */
-export function ScreenList<Item>(props: FlashListProps<Item>): ReactNode {
+export function ScreenList<Item>({
+  data,
+  ListEmptyComponent,
+  ...props
+}: FlashListProps<Item>): ReactNode {
   const bottomPadding = useBottomPadding();
+  // The rows mount in a later render, so that the screen opens without waiting for them.
+  const showsRows = useDeferredValue(true, false);
   const spareWidth = Math.max(useSafeAreaFrame().width - SIZE.maxContentWidth, 0);
   return (
     <FlashList
@@ -15,6 +21,8 @@ export function ScreenList<Item>(props: FlashListProps<Item>): ReactNode {
         ...bottomPadding,
         paddingHorizontal: SIZE.screenMargin + spareWidth / 2,
       }}
+      data={showsRows ? data : null}
+      ListEmptyComponent={data?.length ? null : ListEmptyComponent}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../text';
 import { RADIUS, SIZE, SPACING } from '../theme/metrics';
 import { createStylesHook, useTheme } from '../theme/theme';
-import { useSheetMotion } from './use-sheet-motion';
+import { useIsSheetMounted, useSheetMotion } from './use-sheet-motion';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -22,15 +22,16 @@ export interface SheetProps {
 }
 
 /** iOS cannot present a modal while a sibling is closing: change one sheet's content, never chain two. */
-export function Sheet({ isOpen, onClose, title, header, children }: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  return useIsSheetMounted(props.isOpen) && <SheetModal {...props} />;
+}
+
+function SheetModal({ isOpen, onClose, title, header, children }: SheetProps): ReactNode {
   const { t } = useLingui();
   const { direction } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isMounted, dragGesture, scrimStyle, panelStyle } = useSheetMotion(isOpen, onClose);
-  if (!isMounted) {
-    return null;
-  }
+  const { dragGesture, scrimStyle, panelStyle } = useSheetMotion(isOpen, onClose);
   return (
     <Modal
       aria-label={title}

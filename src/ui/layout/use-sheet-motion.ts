@@ -17,21 +17,31 @@ const DISMISS_VELOCITY = 800;
 const SPRING = { duration: 250, dampingRatio: 1 };
 
 interface SheetMotion {
-  /** Stays true until the closing transition ends. */
-  isMounted: boolean;
   dragGesture: PanGesture;
   scrimStyle: AnimatedStyle<ViewStyle>;
   panelStyle: AnimatedStyle<ViewStyle>;
 }
 
-/** Reanimated skips these transitions when the system's Reduce Motion is on. */
-export function useSheetMotion(isOpen: boolean, onClose: () => void): SheetMotion {
+/** Returns true while `isOpen`, and until the closing transition ends. */
+export function useIsSheetMounted(isOpen: boolean): boolean {
   const [isMounted, setIsMounted] = useState(isOpen);
-  const openFraction = useSharedValue(0);
-  const dragDistance = useSharedValue(0);
   if (isOpen && !isMounted) {
     setIsMounted(true);
   }
+  const isClosing = isMounted && !isOpen;
+  useEffect(() => {
+    if (isClosing) {
+      const timeoutId = setTimeout(() => setIsMounted(false), TRANSITION_MS);
+      return () => clearTimeout(timeoutId);
+    }
+  }, [isClosing]);
+  return isMounted;
+}
+
+/** Reanimated skips these transitions when the system's Reduce Motion is on. */
+export function useSheetMotion(isOpen: boolean, onClose: () => void): SheetMotion {
+  const openFraction = useSharedValue(0);
+  const dragDistance = useSharedValue(0);
 
   useEffect(() => {
     if (isOpen) {
@@ -42,8 +52,6 @@ export function useSheetMotion(isOpen: boolean, onClose: () => void): SheetMotio
       return;
     }
     openFraction.set(withTiming(0, { duration: TRANSITION_MS }));
-    const timeoutId = setTimeout(() => setIsMounted(false), TRANSITION_MS);
-    return () => clearTimeout(timeoutId);
   }, [isOpen, openFraction, dragDistance]);
 
   const dragGesture = Gesture.Pan()
@@ -63,5 +71,5 @@ export function useSheetMotion(isOpen: boolean, onClose: () => void): SheetMotio
       { translateY: dragDistance.get() },
     ],
   }));
-  return { isMounted, dragGesture, scrimStyle, panelStyle };
+  return { dragGesture, scrimStyle, panelStyle };
 }

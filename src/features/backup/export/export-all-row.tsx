@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useToday } from '../../../components';
 import { useOrganizer, usePhoneTimeZone } from '../../../storage';

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { getOtherCalendar } from '../../../domain/calendar';
 import { exportTimetable } from '../../../domain/icalendar';
