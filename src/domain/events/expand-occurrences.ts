@@ -1,5 +1,5 @@
-import { convertToEpochDay, convertToIsoDate, type IsoDate, MINUTES_PER_DAY } from '../time';
-import type { CalendarEvent } from './event';
+import { convertToEpochDay, type IsoDate, listDates, MINUTES_PER_DAY } from '../time';
+import type { CalendarEvent, EventTime } from './event';
 import type { ExpansionContext } from './expansion-context';
 import {
   compareOccurrences,
@@ -19,17 +19,30 @@ function createDayRange(firstDate: IsoDate, lastDate: IsoDate): DayRange {
   return { firstDay: convertToEpochDay(firstDate), lastDay: convertToEpochDay(lastDate) };
 }
 
+/** Returns the days of the series whose occurrence can cover a day of `range`, ascending. */
+function listCandidateDays(
+  event: CalendarEvent,
+  range: DayRange,
+  context: ExpansionContext,
+): number[] {
+  const shiftDays = event.time.kind === 'prayer' ? MAX_PRAYER_SHIFT_DAYS : 0;
+  const durationDays = Math.ceil(getDurationMinutes(event.time) / MINUTES_PER_DAY);
+  const firstDay = range.firstDay - durationDays - shiftDays;
+  const lastDay = range.lastDay + shiftDays;
+  return listSeriesDays(event, { firstDay, lastDay }, context.hijriAdjustmentDays);
+}
+
 /** Returns the days of the series whose occurrence covers a day of `range`, ascending. */
 export function listCoveringDays(
   event: CalendarEvent,
   range: DayRange,
   context: ExpansionContext,
 ): number[] {
+  const days = listCandidateDays(event, range, context);
+  if (days.length === 0) {
+    return days;
+  }
   const durationMinutes = getDurationMinutes(event.time);
-  const shiftDays = event.time.kind === 'prayer' ? MAX_PRAYER_SHIFT_DAYS : 0;
-  const firstDay = range.firstDay - Math.ceil(durationMinutes / MINUTES_PER_DAY) - shiftDays;
-  const lastDay = range.lastDay + shiftDays;
-  const days = listSeriesDays(event, { firstDay, lastDay }, context.hijriAdjustmentDays);
 
   function isOutsideRange(day: number | undefined): boolean {
     if (day === undefined) {
@@ -74,6 +87,19 @@ export function expandOccurrences(
   return events.flatMap((event) => listOccurrences(event, range, context)).sort(compareOccurrences);
 }
 
+/** Returns the first and the last day that an occurrence covers, counted from `seriesDay`. */
+function getCoveredOffsets(
+  time: EventTime,
+  seriesDay: number,
+  context: ExpansionContext,
+): DayRange {
+  const start = getStartWallMinute(time, seriesDay, context) - seriesDay * MINUTES_PER_DAY;
+  return {
+    firstDay: getWallDay(start),
+    lastDay: getLastCoveredDay(start, start + getDurationMinutes(time)),
+  };
+}
+
 /** Returns the dates from `firstDate` to `lastDate` that an occurrence covers. */
 export function findEventDates(
   events: readonly CalendarEvent[],
@@ -82,19 +108,28 @@ export function findEventDates(
   context: ExpansionContext,
 ): Set<IsoDate> {
   const range = createDayRange(firstDate, lastDate);
-  const coveredDays = new Set<number>();
+  const dates = listDates(firstDate, lastDate);
+  const isCovered = dates.map(() => false);
   for (const event of events) {
-    for (const seriesDay of listCoveringDays(event, range, context)) {
-      const start = getStartWallMinute(event.time, seriesDay, context);
-      const end = start + getDurationMinutes(event.time);
-      const lastDay = Math.min(getLastCoveredDay(start, end), range.lastDay);
-      for (let day = Math.max(getWallDay(start), range.firstDay); day <= lastDay; day += 1) {
-        coveredDays.add(day);
+    // Only a prayer-relative time covers different days from one occurrence to the next.
+    const fixedOffsets =
+      event.time.kind === 'prayer' ? null : getCoveredOffsets(event.time, 0, context);
+    for (const seriesDay of listCandidateDays(event, range, context)) {
+      const offsets = fixedOffsets ?? getCoveredOffsets(event.time, seriesDay, context);
+      const dayIndex = seriesDay - range.firstDay;
+      for (
+        let index = dayIndex + offsets.firstDay;
+        index <= dayIndex + offsets.lastDay;
+        index += 1
+      ) {
+        if (index >= 0 && index < dates.length) {
+          isCovered[index] = true;
+        }
       }
     }
-    if (coveredDays.size > range.lastDay - range.firstDay) {
+    if (!isCovered.includes(false)) {
       break;
     }
   }
-  return new Set([...coveredDays].map(convertToIsoDate));
+  return new Set(dates.filter((_, index) => isCovered[index]));
 }

@@ -1,7 +1,7 @@
-import { RADIANS_PER_DEGREE } from '../math';
+import { clampNumber, RADIANS_PER_DEGREE } from '../math';
 import { getUtcOffsetMinutes, MINUTES_PER_DAY, MS_PER_MINUTE } from '../time';
 import type { Method } from './methods';
-import type { PrayerLocation, PrayerTimeName } from './prayer-day';
+import { PRAYER_TIME_NAMES, type PrayerLocation, type PrayerTimeName } from './prayer-day';
 import type { AsrFactor } from './prayer-settings';
 import { calculateSolarPosition, MINUTES_PER_DEGREE, type SolarPosition } from './solar-position';
 
@@ -9,17 +9,33 @@ import { calculateSolarPosition, MINUTES_PER_DEGREE, type SolarPosition } from '
 export interface SolarDay {
   epochDay: number;
   latitude: number;
-  sampling: Method['solarSampling'];
-  /** 12:00 on the local clock. */
-  clockNoon: number;
   /** 12:00 in mean solar time at the longitude. */
   meanNoon: number;
+  noonPosition: SolarPosition;
+  /** The position for each time that the method does not sample at its own instant. */
+  fixedPositions: Partial<Record<PrayerTimeName, SolarPosition>>;
 }
 
 const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 
-// The first pass is within about a minute of the event, and the second within a second.
-const REFINEMENT_COUNT = 2;
+function calculateFixedPositions(
+  method: Method,
+  epochDay: number,
+  clockNoon: number,
+): SolarDay['fixedPositions'] {
+  if (method.solarSampling === 'utcMidnight') {
+    const position = calculateSolarPosition(epochDay * MINUTES_PER_DAY);
+    return Object.fromEntries(PRAYER_TIME_NAMES.map((name) => [name, position]));
+  }
+  if (method.solarSampling === 'localDayEnd') {
+    const position = {
+      declinationRadians: calculateSolarPosition(clockNoon + HALF_DAY_MINUTES).declinationRadians,
+      equationOfTimeMinutes: calculateSolarPosition(clockNoon).equationOfTimeMinutes,
+    };
+    return { fajr: position, asr: position };
+  }
+  return {};
+}
 
 export function createSolarDay(
   epochDay: number,
@@ -32,19 +48,9 @@ export function createSolarDay(
   // Nonzero where the zone is across the date line from the longitude, as in Samoa.
   const shiftDays = Math.round((clockNoon - longitudeNoon) / MINUTES_PER_DAY);
   const meanNoon = longitudeNoon + shiftDays * MINUTES_PER_DAY;
-  return { epochDay, latitude, sampling: method.solarSampling, clockNoon, meanNoon };
-}
-
-function samplePosition(day: SolarDay, name: PrayerTimeName, eventTime: number): SolarPosition {
-  if (day.sampling === 'utcMidnight') {
-    return calculateSolarPosition(day.epochDay * MINUTES_PER_DAY);
-  }
-  if (day.sampling === 'localDayEnd' && (name === 'fajr' || name === 'asr')) {
-    const { declinationRadians } = calculateSolarPosition(day.clockNoon + HALF_DAY_MINUTES);
-    const { equationOfTimeMinutes } = calculateSolarPosition(day.clockNoon);
-    return { declinationRadians, equationOfTimeMinutes };
-  }
-  return calculateSolarPosition(eventTime);
+  const fixedPositions = calculateFixedPositions(method, epochDay, clockNoon);
+  const noonPosition = fixedPositions.dhuhr ?? calculateSolarPosition(meanNoon);
+  return { epochDay, latitude, meanNoon, noonPosition, fixedPositions };
 }
 
 /** Returns when the sun has the altitude (radians) given by `getAltitude`, or null if it never does. */
@@ -54,26 +60,33 @@ function findAltitudeTime(
   getAltitude: (declinationRadians: number) => number,
 ): number | null {
   const latitude = day.latitude * RADIANS_PER_DEGREE;
+  const latitudeSine = Math.sin(latitude);
+  const latitudeCosine = Math.cos(latitude);
   const direction = name === 'fajr' || name === 'sunrise' ? -1 : 1;
-  let time = day.meanNoon;
-  let isReached = false;
-  for (let pass = 0; pass < REFINEMENT_COUNT; pass += 1) {
-    const { declinationRadians, equationOfTimeMinutes } = samplePosition(day, name, time);
-    const hourAngleCosine =
-      (Math.sin(getAltitude(declinationRadians)) -
-        Math.sin(latitude) * Math.sin(declinationRadians)) /
-      (Math.cos(latitude) * Math.cos(declinationRadians));
-    isReached = Math.abs(hourAngleCosine) <= 1;
-    // If the altitude is not reached, the next pass samples the sun where it comes closest.
-    const hourAngle = Math.acos(isReached ? hourAngleCosine : Math.sign(hourAngleCosine));
-    const minutesFromNoon = (hourAngle / RADIANS_PER_DEGREE) * MINUTES_PER_DEGREE;
-    time = day.meanNoon - equationOfTimeMinutes + direction * minutesFromNoon;
+
+  function getHourAngleCosine({ declinationRadians }: SolarPosition): number {
+    return (
+      (Math.sin(getAltitude(declinationRadians)) - latitudeSine * Math.sin(declinationRadians)) /
+      (latitudeCosine * Math.cos(declinationRadians))
+    );
   }
-  return isReached ? time : null;
+
+  /** If the altitude is not reached, returns the time at which the sun comes closest to it. */
+  function getTime({ equationOfTimeMinutes }: SolarPosition, cosine: number): number {
+    const hourAngleDegrees = Math.acos(clampNumber(cosine, -1, 1)) / RADIANS_PER_DEGREE;
+    return day.meanNoon - equationOfTimeMinutes + direction * hourAngleDegrees * MINUTES_PER_DEGREE;
+  }
+
+  // The noon position gives the time within about a minute, and the position then within a second.
+  const position =
+    day.fixedPositions[name] ??
+    calculateSolarPosition(getTime(day.noonPosition, getHourAngleCosine(day.noonPosition)));
+  const hourAngleCosine = getHourAngleCosine(position);
+  return Math.abs(hourAngleCosine) <= 1 ? getTime(position, hourAngleCosine) : null;
 }
 
 export function calculateSolarNoon(day: SolarDay): number {
-  return day.meanNoon - samplePosition(day, 'dhuhr', day.meanNoon).equationOfTimeMinutes;
+  return day.meanNoon - day.noonPosition.equationOfTimeMinutes;
 }
 
 /** Returns when the sun is `depressionDegrees` below the horizon, or null if it never is. */

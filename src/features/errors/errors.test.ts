@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ERROR_SCENARIOS } from '../../../dev/scenarios/errors';
 import { pressButton, renderApp } from '../../../test/support/render-app';
@@ -32,6 +32,12 @@ describe('after a failed write', () => {
 
   it('tells the user', () => {
     expect(screen.getByText(/^Your change couldn’t be saved/)).toBeVisible();
+  });
+
+  it('dismisses the message on a press', () => {
+    fireEvent.press(screen.getByText(/^Your change couldn’t be saved/));
+
+    expect(screen.queryByText(/^Your change couldn’t be saved/)).toBeNull();
   });
 
   it('keeps showing the stored value', () => {

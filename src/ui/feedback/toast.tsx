@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +19,7 @@ const [ToastContext, useShowToast] =
 
 export { useShowToast };
 
-/** Shows one toast at a time, above every screen. Pressing its action also dismisses it. */
+/** Shows one toast at a time, above every screen. Pressing it, or its action, dismisses it. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -53,9 +53,15 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
             exiting={FadeOut.duration(TRANSITION_MS)}
           >
             <ContentColumn>
-              <View role="alert" style={styles.toast}>
+              <Pressable
+                role="alert"
+                accessible={false}
+                tabIndex={-1}
+                onPress={() => setToast(null)}
+                style={styles.toast}
+              >
                 <Banner {...toast} actions={actions} />
-              </View>
+              </Pressable>
             </ContentColumn>
           </Animated.View>
         )}
