@@ -1,4 +1,4 @@
-import { CALENDAR_SYSTEMS, type CalendarSystem, getDateFields } from '../../src/domain/calendar';
+import { CALENDAR_SYSTEMS, type CalendarSystem } from '../../src/domain/calendar';
 import {
   type CalendarEvent,
   convertToEvent,
@@ -6,10 +6,9 @@ import {
   createEmptyDraft,
   createPattern,
   type EventDraft,
-  listSeriesDays,
 } from '../../src/domain/events';
 import { createRange, getElement } from '../../src/domain/math';
-import { addDays, convertToEpochDay, type IsoDate } from '../../src/domain/time';
+import { addDays } from '../../src/domain/time';
 
 export const TODAY = '2027-01-18';
 
@@ -54,12 +53,4 @@ export function createMixedSeries(count: number): CalendarEvent[] {
       timeKind: index % 7 === 1 ? 'prayer' : 'fixed',
     }),
   );
-}
-
-export function deleteOccurrences(events: CalendarEvent[], date: IsoDate): CalendarEvent[] {
-  const range = { firstDay: convertToEpochDay(date), lastDay: convertToEpochDay(date) };
-  return events.map((event) => ({
-    ...event,
-    exceptions: listSeriesDays(event, range, 0).map(() => getDateFields(date, event.calendar, 0)),
-  }));
 }

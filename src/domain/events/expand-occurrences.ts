@@ -107,16 +107,24 @@ export function findEventDates(
   lastDate: IsoDate,
   context: ExpansionContext,
 ): Set<IsoDate> {
-  const range = createDayRange(firstDate, lastDate);
+  const firstDay = convertToEpochDay(firstDate);
   const dates = listDates(firstDate, lastDate);
   const isCovered = dates.map(() => false);
   for (const event of events) {
+    const firstFreeIndex = isCovered.indexOf(false);
+    if (firstFreeIndex === -1) {
+      break;
+    }
+    const range = {
+      firstDay: firstDay + firstFreeIndex,
+      lastDay: firstDay + isCovered.lastIndexOf(false),
+    };
     // Only a prayer-relative time covers different days from one occurrence to the next.
     const fixedOffsets =
       event.time.kind === 'prayer' ? null : getCoveredOffsets(event.time, 0, context);
     for (const seriesDay of listCandidateDays(event, range, context)) {
       const offsets = fixedOffsets ?? getCoveredOffsets(event.time, seriesDay, context);
-      const dayIndex = seriesDay - range.firstDay;
+      const dayIndex = seriesDay - firstDay;
       for (
         let index = dayIndex + offsets.firstDay;
         index <= dayIndex + offsets.lastDay;
@@ -126,9 +134,6 @@ export function findEventDates(
           isCovered[index] = true;
         }
       }
-    }
-    if (!isCovered.includes(false)) {
-      break;
     }
   }
   return new Set(dates.filter((_, index) => isCovered[index]));
