@@ -6,6 +6,8 @@ export interface Interaction {
   locateControl: (page: Page) => Locator;
   /** Typed into the control. Absent: the control is pressed. */
   text?: string;
+  /** Skipped in an empty calendar. */
+  needsEvents?: boolean;
 }
 
 function pressTestId(testId: string | RegExp, name?: string): Interaction {
@@ -28,12 +30,12 @@ export const INTERACTIONS: Interaction[] = [
   pressTestId('tab-calendar', 'Calendar: open'),
   pressTestId('day-2027-01-26', 'Calendar: select a day'),
   pressTestId('switch-calendar', 'Calendar: switch calendars'),
-  pressTestId(/^event-event-/, 'Event details: open'),
-  BACK,
+  { ...pressTestId(/^event-event-/, 'Event details: open'), needsEvents: true },
+  { ...BACK, needsEvents: true },
   pressTestId('new-event', 'Event editor: open'),
   typeText('event-title', 'Family visit', 'Event editor: type'),
-  pressTestId('save-event', 'Event editor: check conflicts'),
-  pressText('Save anyway', 'Event editor: save'),
+  pressTestId('save-event', 'Event editor: press Save'),
+  { ...pressText('Save anyway', 'Event editor: save despite conflicts'), needsEvents: true },
   pressTestId('search-events', 'Event search: open'),
   typeText('search-field', 'e', 'Event search: type'),
   BACK,

@@ -73,14 +73,14 @@ async function measureInteraction(
   return readTiming(page);
 }
 
-async function measureSession(browser: Browser, url: string): Promise<Timings> {
+async function measureSession(browser: Browser, url: string, eventCount: number): Promise<Timings> {
   const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setCPUThrottlingRate', { rate: Number(options.throttling) });
   await page.addInitScript(TIMER_SCRIPT);
-  await page.goto(url);
+  await page.goto(`${url}/?scenario=home-dhuhr&eventCount=${eventCount}`);
   const timings: Timings = new Map([['Launch to Home', await readTiming(page)]]);
-  for (const interaction of INTERACTIONS) {
+  for (const interaction of INTERACTIONS.filter((step) => eventCount > 0 || !step.needsEvents)) {
     const durationMs = await measureInteraction(page, interaction);
     if (interaction.name !== undefined) {
       timings.set(interaction.name, durationMs);
@@ -106,10 +106,7 @@ async function printReport(): Promise<void> {
     for (const eventCount of options.events.split(',')) {
       const sessions: Timings[] = [];
       for (const runIndex of createRange(Number(options.runs))) {
-        sessions[runIndex] = await measureSession(
-          browser,
-          `${server.url}/?scenario=home-dhuhr&eventCount=${eventCount}`,
-        );
+        sessions[runIndex] = await measureSession(browser, server.url, Number(eventCount));
       }
       for (const name of getElement(sessions, 0).keys()) {
         const medians = (['responseMs', 'longestTaskMs'] as const).map((key) =>
