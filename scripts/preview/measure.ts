@@ -43,7 +43,10 @@ const TIMER_SCRIPT = `
   }
   window.longestTaskMs = 0;
   new PerformanceObserver((list) => {
-    window.longestTaskMs = Math.max(window.longestTaskMs, ...list.getEntries().map((task) => task.duration));
+    const launchMs = performance.getEntriesByName('launch')[0]?.startTime ?? Infinity;
+    for (const { startTime, duration } of list.getEntries()) {
+      window.longestTaskMs = Math.max(window.longestTaskMs, startTime + duration - Math.max(startTime, launchMs));
+    }
   }).observe({ type: 'longtask' });
   window.responseMs = new Promise((resolve) => {
     new MutationObserver((_, observer) => {
