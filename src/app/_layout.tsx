@@ -1,20 +1,19 @@
-import { LocaleProvider, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { NotificationHost } from '../features/alerts';
 import { WriteFailureNotice } from '../features/errors';
 import { useIsSetupComplete, useSetting } from '../storage';
-import { ToastProvider, useStackOptions, useTheme } from '../ui';
+import { NavigationTheme, ToastProvider, useStackOptions } from '../ui';
 
 export { ErrorScreen as ErrorBoundary } from '../features/errors';
 
 export default function RootLayout(): ReactNode {
-  const { direction } = useTheme();
   const screenOptions = useStackOptions();
   const isSetupComplete = useIsSetupComplete();
   const hasLocation = useSetting('location') !== null;
   return (
-    <LocaleProvider direction={direction}>
+    <NavigationTheme>
       <ToastProvider>
         <Stack screenOptions={screenOptions}>
           <Stack.Protected guard={isSetupComplete}>
@@ -30,6 +29,6 @@ export default function RootLayout(): ReactNode {
         {isSetupComplete && <NotificationHost />}
         <WriteFailureNotice />
       </ToastProvider>
-    </LocaleProvider>
+    </NavigationTheme>
   );
 }

@@ -39,5 +39,6 @@ export * from './layout/use-stack-options';
 export * from './text';
 export * from './theme/colors';
 export * from './theme/metrics';
+export * from './theme/navigation-theme';
 export * from './theme/theme';
 export * from './theme/typography';
