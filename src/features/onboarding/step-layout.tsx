@@ -34,7 +34,7 @@ export function StepLayout({ stepIndex, title, message, children }: StepLayoutPr
       flexiblePart="hero"
     >
       <StepIndicator stepIndex={stepIndex} />
-      <View style={styles.introduction}>
+      <View style={[styles.introduction, !isCompact && styles.spaciousIntroduction]}>
         <Text
           role="heading"
           variant={isCompact ? 'headline' : 'title'}
@@ -43,7 +43,7 @@ export function StepLayout({ stepIndex, title, message, children }: StepLayoutPr
         >
           {title}
         </Text>
-        <Text color="textSecondary" isCentered>
+        <Text variant={isCompact ? 'caption' : 'body'} color="textSecondary" isCentered>
           {message}
         </Text>
       </View>
@@ -78,8 +78,8 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: 340,
     alignSelf: 'center',
     gap: SPACING.sm,
-    paddingBottom: SPACING.lg,
   },
+  spaciousIntroduction: { paddingBottom: SPACING.lg },
   title: { paddingHorizontal: SPACING.xxl },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.sm },
   indicator: {
