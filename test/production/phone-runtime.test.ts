@@ -2,6 +2,7 @@ import '../support/mock-expo-notifications';
 
 import { screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { File } from 'expo-file-system';
 import * as Iap from 'expo-iap';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as Location from 'expo-location';
@@ -10,6 +11,7 @@ import { openDatabaseSync } from 'expo-sqlite';
 import { AppState, Platform } from 'react-native';
 
 import { RIYADH } from '../../dev/scenarios/locations';
+import { diskFontFiles } from '../../dev/stand-ins/disk-font-files';
 import { createPhoneServices } from '../../src/services/phone';
 import { createStores } from '../../src/storage';
 import { createMockConnection } from '../support/mock-sqlite-connection';
@@ -63,6 +65,7 @@ beforeEach(() => {
   Constants.expoConfig = { extra: { serverUrl: SERVER_URL } };
   getLocales.mockReturnValue([{ languageCode: 'en', regionCode: 'SA' }]);
   getCalendars.mockReturnValue([{ timeZone: 'Asia/Riyadh', uses24hourClock: false }]);
+  File.prototype.bytes = () => diskFontFiles.readFont('AmiriQuran');
   openDatabaseSync.mockReturnValue(createMockConnection());
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
