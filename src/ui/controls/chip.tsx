@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { type Role, StyleSheet, View } from 'react-native';
 
-import { Icon, type IconGlyph } from '../icon';
-import { Text } from '../text';
-import { ICON_SIZE, RADIUS, SIZE, SPACING } from '../theme/metrics';
+import type { IconGlyph } from '../icon';
+import { RADIUS, SIZE, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { OptionLabel } from './option-label';
 import { Touchable } from './touchable';
 
 interface ChipProps {
@@ -29,7 +29,6 @@ export function Chip({
   testID,
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
-  const color = isSelected ? 'primary' : 'text';
   const isToggle = role !== 'button';
   return (
     <Touchable
@@ -47,16 +46,7 @@ export function Chip({
           { backgroundColor: isSelected ? colors.primaryContainer : colors.surfaceMuted },
         ]}
       >
-        {icon && <Icon glyph={icon} color={color} size={ICON_SIZE.small} />}
-        <Text
-          variant="label"
-          font={isSelected ? 'semibold' : 'medium'}
-          color={color}
-          isCentered
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <OptionLabel title={title} icon={icon} isSelected={isSelected} unselectedColor="text" />
       </View>
     </Touchable>
   );
@@ -73,5 +63,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.card,
   },
-  title: { flexShrink: 1 },
 });

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconGlyph } from '../icon';
-import { Text } from '../text';
-import { ICON_SIZE, RADIUS, SIZE, SPACING } from '../theme/metrics';
+import type { IconGlyph } from '../icon';
+import { RADIUS, SIZE, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
+import { OptionLabel } from './option-label';
 import { Touchable } from './touchable';
 
 const THUMB_INSET = 3;
@@ -29,7 +29,6 @@ export function SegmentedControl<Value extends string | number>({
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(({ value, title, icon }) => {
         const isSelected = value === selectedValue;
-        const color = isSelected ? 'primary' : 'textSecondary';
         return (
           <Touchable
             key={value}
@@ -41,16 +40,12 @@ export function SegmentedControl<Value extends string | number>({
             testID={`segment-${value}`}
           >
             <View style={[styles.content, isSelected && styles.thumb]}>
-              {icon && <Icon glyph={icon} color={color} size={ICON_SIZE.small} />}
-              <Text
-                variant="label"
-                font={isSelected ? 'semibold' : 'medium'}
-                color={color}
-                isCentered
-                style={styles.title}
-              >
-                {title}
-              </Text>
+              <OptionLabel
+                title={title}
+                icon={icon}
+                isSelected={isSelected}
+                unselectedColor="textSecondary"
+              />
             </View>
           </Touchable>
         );
@@ -77,5 +72,4 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.control - THUMB_INSET,
   },
   thumb: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 4px -2px ${colors.scrim}` },
-  title: { flexShrink: 1 },
 }));
