@@ -11,8 +11,11 @@ interface PreviewServer {
   close: () => Promise<void>;
 }
 
-/** Exports the preview in production mode and serves it on a free loopback port. */
-export async function startPreviewServer(): Promise<PreviewServer> {
+/** Without `runningUrl`, exports the preview in production mode and serves it on a loopback port. */
+export async function startPreviewServer(runningUrl?: string): Promise<PreviewServer> {
+  if (runningUrl !== undefined) {
+    return { url: runningUrl, close: () => Promise.resolve() };
+  }
   execSync('npm run --silent preview:export', { stdio: ['ignore', 'ignore', 'inherit'] });
   const server = fastify();
   await server.register(fastifyStatic, { root: EXPORT_DIRECTORY });

@@ -1,66 +1,45 @@
 import { parseArgs } from 'node:util';
 
-import { type Browser, chromium, type Page } from '@playwright/test';
+import { type Browser, chromium, type Locator, type Page } from '@playwright/test';
 
 import { createRange, getElement } from '../../src/domain/math';
 import { getLaunchOptions } from '../chromium';
 import { startPreviewServer } from './export-server';
 import { type Interaction, INTERACTIONS } from './interactions';
+import { TIMER_SCRIPT, type Timing } from './page-timer';
 import { waitUntilSettled } from './scenario-page';
-
-declare global {
-  interface Window {
-    /** From the last input to the end of the main thread's work on the next frame. */
-    responseMs: Promise<number>;
-    /** Since the last input. The browser reports only tasks of 50 ms or more. */
-    longestTaskMs: number;
-  }
-}
-
-type Timing = Record<'responseMs' | 'longestTaskMs', number>;
 
 /** By interaction name. */
 type Timings = Map<string, Timing>;
+
+const PRESS_DURATION_MS = 100;
 
 const { values: options } = parseArgs({
   options: {
     events: { type: 'string', default: '0,1000,10000' },
     runs: { type: 'string', default: '3' },
     throttling: { type: 'string', default: '4' },
+    /** The address of a running preview. Absent: a new production export. */
+    url: { type: 'string' },
   },
 });
 
-// Runs in the page. A task posted from an animation frame runs once that frame is painted.
-const TIMER_SCRIPT = `
-  const measureUntilFrame = (startMs) => new Promise((resolve) => requestAnimationFrame(() => {
-    scheduler.postTask(() => resolve(performance.now() - startMs), { priority: 'user-blocking' });
-  }));
-  for (const type of ['click', 'input']) {
-    addEventListener(type, () => {
-      window.longestTaskMs = 0;
-      window.responseMs = measureUntilFrame(performance.now());
-    }, true);
-  }
-  window.longestTaskMs = 0;
-  new PerformanceObserver((list) => {
-    const launchMs = performance.getEntriesByName('launch')[0]?.startTime ?? Infinity;
-    for (const { startTime, duration } of list.getEntries()) {
-      window.longestTaskMs = Math.max(window.longestTaskMs, startTime + duration - Math.max(startTime, launchMs));
-    }
-  }).observe({ type: 'longtask' });
-  window.responseMs = new Promise((resolve) => {
-    new MutationObserver((_, observer) => {
-      if (document.querySelector('[role=timer]')) {
-        observer.disconnect();
-        resolve(measureUntilFrame(performance.getEntriesByName('launch')[0].startTime));
-      }
-    }).observe(document, { childList: true, subtree: true });
-  });`;
-
-async function readTiming(page: Page): Promise<Timing> {
-  const responseMs = await page.evaluate(() => window.responseMs);
+/** Waits until a whole settling period changes no figure. */
+async function readTiming(page: Page, previousTiming?: Timing): Promise<Timing> {
   await waitUntilSettled(page);
-  return { responseMs, longestTaskMs: await page.evaluate(() => window.longestTaskMs) };
+  const timing = await page.evaluate(() => window.timing);
+  return JSON.stringify(timing) === JSON.stringify(previousTiming)
+    ? timing
+    : readTiming(page, timing);
+}
+
+/** Not `Locator.click`, whose checks run in the page during the press. */
+async function pressControl(page: Page, control: Locator): Promise<void> {
+  await control.hover();
+  await waitUntilSettled(page);
+  await page.mouse.down();
+  await page.waitForTimeout(PRESS_DURATION_MS);
+  await page.mouse.up();
 }
 
 async function measureInteraction(
@@ -71,8 +50,11 @@ async function measureInteraction(
     .and(page.locator(':not([aria-hidden=true] *)'))
     .filter({ visible: true })
     .first();
-  await control.scrollIntoViewIfNeeded();
-  await (text === undefined ? control.click() : control.fill(text));
+  await pressControl(page, control);
+  if (text !== undefined) {
+    await waitUntilSettled(page);
+    await page.keyboard.insertText(text);
+  }
   return readTiming(page);
 }
 
@@ -82,11 +64,12 @@ async function measureSession(browser: Browser, url: string, eventCount: number)
   await devTools.send('Emulation.setCPUThrottlingRate', { rate: Number(options.throttling) });
   await page.addInitScript(TIMER_SCRIPT);
   await page.goto(`${url}/?scenario=home-dhuhr&eventCount=${eventCount}`);
+  await page.waitForFunction(() => 'timing' in window, null, { polling: 1000 });
   const timings: Timings = new Map([['Launch to Home', await readTiming(page)]]);
   for (const interaction of INTERACTIONS.filter((step) => eventCount > 0 || !step.needsEvents)) {
-    const durationMs = await measureInteraction(page, interaction);
+    const timing = await measureInteraction(page, interaction);
     if (interaction.name !== undefined) {
-      timings.set(interaction.name, durationMs);
+      timings.set(interaction.name, timing);
     }
   }
   await page.close();
@@ -102,7 +85,7 @@ function getMedianMs(sessions: Timings[], name: string, key: keyof Timing): numb
 }
 
 async function printReport(): Promise<void> {
-  const server = await startPreviewServer();
+  const server = await startPreviewServer(options.url);
   const browser = await chromium.launch(getLaunchOptions());
   const report: Record<string, Record<string, string>> = {};
   try {
@@ -112,14 +95,14 @@ async function printReport(): Promise<void> {
         sessions[runIndex] = await measureSession(browser, server.url, Number(eventCount));
       }
       for (const name of getElement(sessions, 0).keys()) {
-        const medians = (['responseMs', 'longestTaskMs'] as const).map((key) =>
+        const medians = (['responseMs', 'contentMs', 'longestTaskMs'] as const).map((key) =>
           getMedianMs(sessions, name, key).toFixed(0),
         );
         report[name] = { ...report[name], [`${eventCount} events`]: medians.join(' / ') };
       }
     }
   } finally {
-    console.log('Milliseconds to the next frame / longest task until idle');
+    console.log('Milliseconds to the next frame / to the complete content / of the longest task');
     console.table(report);
     await browser.close();
     await server.close();

@@ -79,11 +79,10 @@ async function visitLanguage(
 
 /** Opens each scenario that the command line selects, in both languages and both themes. */
 export async function visitScenarios(visitor: ScenarioVisitor): Promise<void> {
-  const server = options.url === undefined ? await startPreviewServer() : null;
-  const url = server?.url ?? options.url ?? '';
+  const server = await startPreviewServer(options.url);
   try {
-    await Promise.all(LANGUAGES.map((language) => visitLanguage(url, language, visitor)));
+    await Promise.all(LANGUAGES.map((language) => visitLanguage(server.url, language, visitor)));
   } finally {
-    await server?.close();
+    await server.close();
   }
 }
