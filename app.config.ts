@@ -48,8 +48,11 @@ const config: ExpoConfig = {
   icon: './assets/images/icon.png',
   locales: { ar: './assets/locales/ar.json', en: './assets/locales/en.json' },
   extra: { serverUrl: readServerUrl() },
-  // Adds the directory to the iOS app target, where an App Intent must be compiled.
-  experiments: { inlineModules: { watchedDirectories: ['modules/app-intents'] } },
+  experiments: {
+    reactCompiler: true,
+    // Adds the directory to the iOS app target, where an App Intent must be compiled.
+    inlineModules: { watchedDirectories: ['modules/app-intents'] },
+  },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,

@@ -4,6 +4,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 // Tests that need no React Native run once, in plain Node. All others run under both phone presets.
 const NODE_TESTS = '(src/domain|src/storage|contract|server|scripts|test/native|test/catalogs)/';
 const TEST_MATCH = ['<rootDir>/**/*.test.{ts,tsx}'];
+const SOURCE_PATTERN = '\\.[jt]sx?$';
 const IGNORED_PATHS = ['/node_modules/', '<rootDir>/(output|android|ios|dev/dist)/'];
 
 // Packages that are published as ES modules or as source.
@@ -14,6 +15,7 @@ function createPhoneProject(
   displayName,
   { haste, moduleFileExtensions, resolver, setupFiles, transform },
 ) {
+  const [, { caller }] = transform[SOURCE_PATTERN];
   return {
     displayName,
     haste,
@@ -30,6 +32,8 @@ function createPhoneProject(
     testPathIgnorePatterns: [...IGNORED_PATHS, `<rootDir>/${NODE_TESTS}`],
     transform: {
       ...transform,
+      // The app is tested as React Compiler builds it.
+      [SOURCE_PATTERN]: ['babel-jest', { caller: { ...caller, supportsReactCompiler: true } }],
       '\\.mjs$': 'babel-jest',
       '\\.po$': '<rootDir>/test/support/catalog-transformer.js',
     },

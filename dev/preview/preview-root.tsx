@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useDeferredValue, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -15,7 +15,9 @@ interface PreviewRootProps {
 
 /** react-native-web resolves start and end styles from the `dir` prop, not the `direction` style. */
 export function PreviewRoot({ runtime, services }: PreviewRootProps): ReactNode {
-  const language = useStore(runtime.stores.settings, (settings) => settings.language);
+  const language = useDeferredValue(
+    useStore(runtime.stores.settings, (settings) => settings.language),
+  );
   const savedLocation = useStore(runtime.stores.settings, (settings) => settings.location);
   const dir = language === 'ar' ? 'rtl' : 'ltr';
   useLayoutEffect(() => {

@@ -1,32 +1,44 @@
-import type { I18n } from '@lingui/core';
-import { I18nProvider } from '@lingui/react';
-import { type ReactNode, useMemo } from 'react';
+import { setupI18n } from '@lingui/core';
+import { type I18nContext, LinguiContext } from '@lingui/react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 
+import type { Language } from '../domain/text';
 import { createRequiredContext } from '../services';
 import { useSetting } from '../storage';
+import { activateLanguage } from './activate-language';
 import { createFormatter, type Formatter } from './formatter';
 
 const [FormatterContext, useFormatter] = createRequiredContext<Formatter>('FormatterContext');
 
 export { useFormatter };
 
+/** React Compiler caches a translation until `i18n` changes, so each language needs its own instance. */
+function createLinguiContext(language: Language): I18nContext {
+  const i18n = setupI18n();
+  activateLanguage(i18n, language);
+  return { i18n, _: i18n._.bind(i18n) };
+}
+
 interface LanguageProviderProps {
-  i18n: I18n;
+  language: Language;
   children: ReactNode;
 }
 
-export function LanguageProvider({ i18n, children }: LanguageProviderProps): ReactNode {
-  const language = useSetting('language');
-  const digits = useSetting('digits');
-  const timeFormat = useSetting('timeFormat');
-  const { hijriAdjustmentDays } = useSetting('prayer');
-  const formatter = useMemo(
-    () => createFormatter(i18n, { language, digits, timeFormat, prayer: { hijriAdjustmentDays } }),
-    [i18n, language, digits, timeFormat, hijriAdjustmentDays],
-  );
+/** Its settings are deferred, since a change renders every mounted screen again. */
+export function LanguageProvider({ language, children }: LanguageProviderProps): ReactNode {
+  const digits = useDeferredValue(useSetting('digits'));
+  const timeFormat = useDeferredValue(useSetting('timeFormat'));
+  const hijriAdjustmentDays = useDeferredValue(useSetting('prayer').hijriAdjustmentDays);
+  const lingui = useMemo(() => createLinguiContext(language), [language]);
+  const formatter = createFormatter(lingui.i18n, {
+    language,
+    digits,
+    timeFormat,
+    prayer: { hijriAdjustmentDays },
+  });
   return (
-    <I18nProvider i18n={i18n}>
+    <LinguiContext value={lingui}>
       <FormatterContext value={formatter}>{children}</FormatterContext>
-    </I18nProvider>
+    </LinguiContext>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -18,11 +18,9 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactNod
   return (
     <ServicesContext value={runtime.services}>
       <StoresContext value={runtime.stores}>
-        <LanguageProvider i18n={runtime.i18n}>
-          <AppearanceProvider>
-            <KeyboardProvider>{children}</KeyboardProvider>
-          </AppearanceProvider>
-        </LanguageProvider>
+        <AppearanceProvider>
+          <KeyboardProvider>{children}</KeyboardProvider>
+        </AppearanceProvider>
       </StoresContext>
     </ServicesContext>
   );
@@ -31,17 +29,19 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactNod
 /** Sets the direction by style, since `I18nManager.forceRTL` needs a restart. */
 function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const appearance = useSetting('appearance');
+  // Deferred, since a change renders every mounted screen again.
+  const appearance = useDeferredValue(useSetting('appearance'));
+  const language = useDeferredValue(useSetting('language'));
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const touchCounter = useTouchCounter();
-  const direction = useSetting('language') === 'ar' ? 'rtl' : 'ltr';
+  const direction = language === 'ar' ? 'rtl' : 'ltr';
   return (
     <ThemeProvider scheme={scheme} direction={direction}>
       <GestureHandlerRootView
         {...touchCounter}
         style={[styles.root, { direction, backgroundColor: COLOR_SCHEMES[scheme].background }]}
       >
-        {children}
+        <LanguageProvider language={language}>{children}</LanguageProvider>
       </GestureHandlerRootView>
     </ThemeProvider>
   );
