@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { NotificationHost } from '../features/alerts';
 import { WriteFailureNotice } from '../features/errors';
 import { useIsSetupComplete, useSetting } from '../storage';
-import { NavigationTheme, ToastProvider, useStackOptions } from '../ui';
+import { NavigationTheme, renderStackScreen, ToastProvider, useStackOptions } from '../ui';
 
 export { ErrorScreen as ErrorBoundary } from '../features/errors';
 
@@ -15,7 +15,7 @@ export default function RootLayout(): ReactNode {
   return (
     <NavigationTheme>
       <ToastProvider>
-        <Stack screenOptions={screenOptions}>
+        <Stack screenLayout={renderStackScreen} screenOptions={screenOptions}>
           <Stack.Protected guard={isSetupComplete}>
             <Stack.Screen name="(main)" />
           </Stack.Protected>

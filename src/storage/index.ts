@@ -14,5 +14,6 @@ export * from './settings-schema';
 export * from './settings-store';
 export * from './store-hooks';
 export * from './stores';
+export * from './use-store-value';
 export * from './wallpaper';
 export * from './wallpaper/hooks';

@@ -1,14 +1,13 @@
-import { useStore } from 'zustand';
-
 import type { SavedLocation } from '../domain/cities';
 import { createRequiredContext } from '../services';
 import type { Settings } from './settings-schema';
 import type { Stores } from './stores';
+import { useStoreValue } from './use-store-value';
 
 export const [StoresContext, useStores] = createRequiredContext<Stores>('StoresContext');
 
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
-  return useStore(useStores().settings, (settings) => settings[key]);
+  return useStoreValue(useStores().settings, (settings) => settings[key]);
 }
 
 /** For the screens that the navigator shows only once a location is saved. */
@@ -21,16 +20,16 @@ export function useSavedLocation(): SavedLocation {
 }
 
 export function usePhoneTimeZone(): string {
-  return useStore(useStores().device, (device) => device.timeZone);
+  return useStoreValue(useStores().device, (device) => device.timeZone);
 }
 
 export function useIsForeground(): boolean {
-  return useStore(useStores().device, (device) => device.isForeground);
+  return useStoreValue(useStores().device, (device) => device.isForeground);
 }
 
 /** False also if the stored location was invalid, so that onboarding asks for it again. */
 export function useIsSetupComplete(): boolean {
-  return useStore(
+  return useStoreValue(
     useStores().settings,
     (settings) => settings.isOnboardingComplete && settings.location !== null,
   );

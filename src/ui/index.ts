@@ -30,6 +30,7 @@ export * from './layout/hero-screen';
 export * from './layout/row';
 export * from './layout/screen';
 export * from './layout/screen-header';
+export * from './layout/screen-layout';
 export * from './layout/screen-list';
 export * from './layout/search-screen';
 export * from './layout/sheet';

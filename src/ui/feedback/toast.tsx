@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { AccessibilityInfo, Pressable } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -23,7 +23,9 @@ export { useShowToast };
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<BannerProps | null>(null);
+  const [requestedToast, setToast] = useState<BannerProps | null>(null);
+  // The change that a toast confirms is rendered first.
+  const toast = useDeferredValue(requestedToast);
 
   useEffect(() => {
     if (toast === null) {

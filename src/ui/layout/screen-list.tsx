@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { SIZE } from '../theme/metrics';
+import { useHasMounted } from './deferred';
 import { useBottomPadding } from './screen';
 
 /** A virtualized list with the margins and maximum width of `ScreenScrollView`. */
@@ -13,7 +14,7 @@ export function ScreenList<Item>({
 }: FlashListProps<Item>): ReactNode {
   const bottomPadding = useBottomPadding();
   // The rows mount in a later render, so that the screen opens without waiting for them.
-  const showsRows = useDeferredValue(true, false);
+  const showsRows = useHasMounted();
   const spareWidth = Math.max(useSafeAreaFrame().width - SIZE.maxContentWidth, 0);
   return (
     <FlashList

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -9,7 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../text';
 import { RADIUS, SIZE, SPACING } from '../theme/metrics';
 import { createStylesHook, useTheme } from '../theme/theme';
-import { useIsSheetMounted, useSheetMotion } from './use-sheet-motion';
+import { Deferred } from './deferred';
+import { useIsSheetMounted, usePanelMotion, useScrimStyle } from './use-sheet-motion';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -26,12 +27,21 @@ export function Sheet(props: SheetProps): ReactNode {
   return useIsSheetMounted(props.isOpen) && <SheetModal {...props} />;
 }
 
-function SheetModal({ isOpen, onClose, title, header, children }: SheetProps): ReactNode {
+/** The scrim starts to fade in at once, and the panel rises when its content has mounted. */
+function SheetModal(props: SheetProps): ReactNode {
+  const { isOpen, onClose, title } = props;
   const { t } = useLingui();
   const { direction } = useTheme();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { dragGesture, scrimStyle, panelStyle } = useSheetMotion(isOpen, onClose);
+  const scrimStyle = useScrimStyle(isOpen);
+
+  useEffect(() => {
+    if (isOpen) {
+      // Otherwise iOS brings a form's keyboard back when the sheet closes.
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
   return (
     <Modal
       aria-label={title}
@@ -45,35 +55,43 @@ function SheetModal({ isOpen, onClose, title, header, children }: SheetProps): R
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
           <Pressable role="button" aria-label={t`Close`} onPress={onClose} style={styles.fill} />
         </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
-        >
-          <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} style={styles.header}>
-                <View style={styles.handle} />
-                {header ?? (
-                  <Text role="heading" variant="headline">
-                    {title}
-                  </Text>
-                )}
-              </View>
-            </GestureDetector>
-            <ScrollView
-              alwaysBounceVertical={false}
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: insets.bottom + SPACING.lg },
-              ]}
-              keyboardShouldPersistTaps="handled"
-            >
-              {children}
-            </ScrollView>
-          </Animated.View>
-        </KeyboardAvoidingView>
+        <Deferred>
+          <SheetPanel {...props} />
+        </Deferred>
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+function SheetPanel({ isOpen, onClose, title, header, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { dragGesture, panelStyle } = usePanelMotion(isOpen, onClose);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
+    >
+      <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.header}>
+            <View style={styles.handle} />
+            {header ?? (
+              <Text role="heading" variant="headline">
+                {title}
+              </Text>
+            )}
+          </View>
+        </GestureDetector>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -11,13 +11,23 @@ import { createStylesHook } from '../theme/theme';
 const TAB_ICON_SIZE = 25;
 const MAX_TAB_WIDTH = 128;
 
-interface TabBarProps {
-  tabs: { name: string; label: string; icon: IconGlyph }[];
-  selectedName: string | undefined;
-  onSelect: (name: string) => void;
+interface Tab {
+  name: string;
+  label: string;
+  icon: IconGlyph;
 }
 
-export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactNode {
+interface TabNavigation {
+  navigate: (name: string) => void;
+}
+
+interface TabBarProps {
+  tabs: Tab[];
+  selectedName: string | undefined;
+  navigation: TabNavigation;
+}
+
+export function TabBar({ tabs, selectedName, navigation }: TabBarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -25,37 +35,50 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactNode
       role="tablist"
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}
     >
-      {tabs.map(({ name, label, icon }) => {
-        const isSelected = name === selectedName;
-        const color = isSelected ? 'primary' : 'textSecondary';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={isSelected}
-            hasHaptic
-            onPress={() => onSelect(name)}
-            style={styles.tab}
-            testID={`tab-${name}`}
-          >
-            <Icon
-              glyph={icon}
-              color={color}
-              size={TAB_ICON_SIZE}
-              weight={isSelected ? 'fill' : 'regular'}
-            />
-            <Text
-              variant="micro"
-              font={isSelected ? 'semibold' : 'medium'}
-              color={color}
-              numberOfLines={1}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {tabs.map((tab) => (
+        <TabButton
+          key={tab.name}
+          {...tab}
+          isSelected={tab.name === selectedName}
+          navigation={navigation}
+        />
+      ))}
     </View>
+  );
+}
+
+interface TabButtonProps extends Tab {
+  isSelected: boolean;
+  navigation: TabNavigation;
+}
+
+function TabButton({ name, label, icon, isSelected, navigation }: TabButtonProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'primary' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      hasHaptic
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+      testID={`tab-${name}`}
+    >
+      <Icon
+        glyph={icon}
+        color={color}
+        size={TAB_ICON_SIZE}
+        weight={isSelected ? 'fill' : 'regular'}
+      />
+      <Text
+        variant="micro"
+        font={isSelected ? 'semibold' : 'medium'}
+        color={color}
+        numberOfLines={1}
+      >
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 

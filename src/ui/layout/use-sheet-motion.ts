@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   type AnimatedStyle,
+  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withSpring,
@@ -16,9 +17,8 @@ const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 const SPRING = { duration: 250, dampingRatio: 1 };
 
-interface SheetMotion {
+interface PanelMotion {
   dragGesture: PanGesture;
-  scrimStyle: AnimatedStyle<ViewStyle>;
   panelStyle: AnimatedStyle<ViewStyle>;
 }
 
@@ -39,20 +39,28 @@ export function useIsSheetMounted(isOpen: boolean): boolean {
 }
 
 /** Reanimated skips these transitions when the system's Reduce Motion is on. */
-export function useSheetMotion(isOpen: boolean, onClose: () => void): SheetMotion {
+function useOpenFraction(isOpen: boolean): SharedValue<number> {
   const openFraction = useSharedValue(0);
+  useEffect(() => {
+    openFraction.set(isOpen ? withSpring(1, SPRING) : withTiming(0, { duration: TRANSITION_MS }));
+  }, [isOpen, openFraction]);
+  return openFraction;
+}
+
+export function useScrimStyle(isOpen: boolean): AnimatedStyle<ViewStyle> {
+  const openFraction = useOpenFraction(isOpen);
+  return useAnimatedStyle(() => ({ opacity: openFraction.get() }));
+}
+
+export function usePanelMotion(isOpen: boolean, onClose: () => void): PanelMotion {
+  const openFraction = useOpenFraction(isOpen);
   const dragDistance = useSharedValue(0);
 
   useEffect(() => {
     if (isOpen) {
-      // Otherwise iOS brings a form's keyboard back when the sheet closes.
-      Keyboard.dismiss();
       dragDistance.set(0);
-      openFraction.set(withSpring(1, SPRING));
-      return;
     }
-    openFraction.set(withTiming(0, { duration: TRANSITION_MS }));
-  }, [isOpen, openFraction, dragDistance]);
+  }, [isOpen, dragDistance]);
 
   const dragGesture = Gesture.Pan()
     .onChange(({ translationY }) => dragDistance.set(Math.max(translationY, 0)))
@@ -64,12 +72,11 @@ export function useSheetMotion(isOpen: boolean, onClose: () => void): SheetMotio
       }
     });
 
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
   const panelStyle = useAnimatedStyle<ViewStyle>(() => ({
     transform: [
       { translateY: `${100 * (1 - openFraction.get())}%` },
       { translateY: dragDistance.get() },
     ],
   }));
-  return { dragGesture, scrimStyle, panelStyle };
+  return { dragGesture, panelStyle };
 }

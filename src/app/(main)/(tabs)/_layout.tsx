@@ -7,7 +7,7 @@ import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import type { ReactNode } from 'react';
 
-import { TabBar, useTheme } from '../../../ui';
+import { renderScreen, TabBar, useTheme } from '../../../ui';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useLingui();
@@ -21,12 +21,13 @@ export default function TabsLayout(): ReactNode {
   ];
   return (
     <Tabs
+      screenLayout={renderScreen}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
       tabBar={({ state, navigation }) => (
         <TabBar
           tabs={tabs}
           selectedName={state.routes[state.index]?.name}
-          onSelect={(name) => navigation.navigate(name)}
+          navigation={navigation}
         />
       )}
     >
