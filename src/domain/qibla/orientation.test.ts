@@ -1,4 +1,4 @@
-import { calculateOrientation, convertAcceleration } from './orientation';
+import { calculateOrientation, convertAcceleration, convertToScreenAxes } from './orientation';
 
 const createVector = ([x, y, z]) => ({ x, y, z });
 
@@ -50,3 +50,18 @@ it.each([
 ])('returns null for %s', (_case, acceleration, magneticField) => {
   expect(calculateOrientation(buildSample(acceleration, magneticField))).toBeNull();
 });
+
+// The top edge points north, and so the right edge east.
+it.each([
+  [0, 'top', 0],
+  [90, 'right', 90],
+  [180, 'bottom', 180],
+  [270, 'left', 270],
+])(
+  'at a screen rotation of %d° takes the heading of the %s edge',
+  (degrees, _edge, expectedDegrees) => {
+    const sample = convertToScreenAxes(buildSample([0, 0, 1], [0, 30, -20]), degrees);
+
+    expect(calculateOrientation(sample).topEdgeHeadingDegrees).toBeCloseTo(expectedDegrees);
+  },
+);

@@ -30,6 +30,25 @@ export function convertAcceleration({ x, y, z }: Vector, platform: 'ios' | 'andr
   return platform === 'ios' ? { x: -x, y: -y, z: -z } : { x, y, z };
 }
 
+/**
+ * Returns `sample` with y toward the top of the interface. `screenRotationDegrees` is how far the
+ * device is turned counterclockwise from its natural orientation.
+ */
+export function convertToScreenAxes(
+  sample: MotionSample,
+  screenRotationDegrees: number,
+): MotionSample {
+  const cosine = Math.cos(screenRotationDegrees * RADIANS_PER_DEGREE);
+  const sine = Math.sin(screenRotationDegrees * RADIANS_PER_DEGREE);
+  function rotateVector({ x, y, z }: Vector): Vector {
+    return { x: x * cosine - y * sine, y: x * sine + y * cosine, z };
+  }
+  return {
+    acceleration: rotateVector(sample.acceleration),
+    magneticField: rotateVector(sample.magneticField),
+  };
+}
+
 /** Returns the tilt-compensated orientation, or null if the vectors are zero or parallel. */
 export function calculateOrientation(sample: MotionSample): Orientation | null {
   const { acceleration, magneticField } = sample;

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../components';
@@ -10,6 +10,7 @@ import { StatusView } from '../../ui';
 import { CompassDial } from './compass-dial';
 import { CompassInstruction } from './compass-instruction';
 import { QiblaStatistics } from './qibla-statistics';
+import { ScreenRotationObserver } from './screen-rotation-observer';
 import { SunHint } from './sun-hint';
 import { useCompass } from './use-compass';
 
@@ -17,7 +18,8 @@ export function CompassView({ direction }: { direction: QiblaDirection }): React
   const { position, bearingDegrees } = direction;
   const { t } = useLingui();
   const { formatDegrees } = useFormatter();
-  const compass = useCompass(direction);
+  const [screenRotationDegrees, setScreenRotationDegrees] = useState(0);
+  const compass = useCompass(direction, screenRotationDegrees);
   const now = useNow();
   const sunDegrees = useMemo(() => calculateSunAzimuth(position, now), [position, now]);
   const bearing = formatDegrees(roundAzimuth(bearingDegrees));
@@ -31,6 +33,7 @@ export function CompassView({ direction }: { direction: QiblaDirection }): React
         />
       ) : (
         <View style={styles.compass}>
+          <ScreenRotationObserver onChange={setScreenRotationDegrees} />
           <CompassDial compass={compass} bearingDegrees={bearingDegrees} sunDegrees={sunDegrees} />
           <CompassInstruction compass={compass} />
         </View>

@@ -14,6 +14,7 @@ function runCompass(headings) {
   const updates = [];
   startCompass(services, {
     getTarget: () => ({ bearingDegrees: 100, expectedField }),
+    getScreenRotationDegrees: () => 0,
     onReading: jest.fn(),
     onGuidanceChange: (guidance) => updates.push(guidance),
   });

@@ -1,6 +1,7 @@
 import {
   type CompassReading,
   type CompassTarget,
+  convertToScreenAxes,
   type MotionSample,
   updateCompass,
 } from '../../domain/qibla';
@@ -20,6 +21,7 @@ export interface CompassGuidance {
 
 interface CompassCallbacks {
   getTarget: () => CompassTarget;
+  getScreenRotationDegrees: () => number;
   /** Called for each sample that has a heading. */
   onReading: (reading: CompassReading) => void;
   /** Called at once for a new status, and at most five times a second otherwise. */
@@ -47,7 +49,7 @@ function isGuidanceOutdated(guidance: CompassGuidance, reading: CompassReading |
 /** Starts the sensors. Returns the function that stops them and resets the guidance. */
 export function startCompass(
   { haptics, motion }: Pick<Services, 'haptics' | 'motion'>,
-  { getTarget, onReading, onGuidanceChange }: CompassCallbacks,
+  { getTarget, getScreenRotationDegrees, onReading, onGuidanceChange }: CompassCallbacks,
 ): () => void {
   let guidance = INITIAL_GUIDANCE;
   let reading: CompassReading | null = null;
@@ -67,7 +69,8 @@ export function startCompass(
 
   function handleSample(sample: MotionSample): void {
     sampleCount += 1;
-    reading = updateCompass(reading, sample, getTarget());
+    const screenSample = convertToScreenAxes(sample, getScreenRotationDegrees());
+    reading = updateCompass(reading, screenSample, getTarget());
     if (reading !== null) {
       onReading(reading);
     }

@@ -32,8 +32,14 @@ export interface Compass extends CompassGuidance {
 // Critically damped. It interpolates the frames between two samples.
 const SPRING = { mass: 1, stiffness: 400, damping: 40 };
 
-/** Runs the sensors while the screen is visible, and plays a haptic on each alignment. */
-export function useCompass({ position, bearingDegrees }: QiblaDirection): Compass {
+/**
+ * Runs the sensors while the screen is visible, and plays a haptic on each alignment.
+ * `screenRotationDegrees` has no effect on the heading of an upright device.
+ */
+export function useCompass(
+  { position, bearingDegrees }: QiblaDirection,
+  screenRotationDegrees = 0,
+): Compass {
   const services = useServices();
   const isVisible = useIsScreenVisible();
   const day = useNow(MS_PER_DAY);
@@ -44,6 +50,7 @@ export function useCompass({ position, bearingDegrees }: QiblaDirection): Compas
   const offsetDegrees = useDerivedValue(() => calculateTurn(headingDegrees.get(), bearingDegrees));
   const expectedField = useMemo(() => calculateGeomagneticField(position, day), [position, day]);
   const getTarget = useEffectEvent(() => ({ bearingDegrees, expectedField }));
+  const getScreenRotationDegrees = useEffectEvent(() => screenRotationDegrees);
   const animateToReading = useEffectEvent((reading: CompassReading) => {
     targetHeading.current = unwrapDegrees(reading.headingDegrees, targetHeading.current);
     headingDegrees.set(withSpring(targetHeading.current, SPRING));
@@ -56,6 +63,7 @@ export function useCompass({ position, bearingDegrees }: QiblaDirection): Compas
     }
     return startCompass(services, {
       getTarget: () => getTarget(),
+      getScreenRotationDegrees: () => getScreenRotationDegrees(),
       onReading: (reading) => animateToReading(reading),
       onGuidanceChange: setGuidance,
     });
