@@ -1,5 +1,5 @@
 import { loadQuranMetadata } from '../../storage/bundled-data';
-import { locateAyah, parseAyahId, parsePageNumber } from './metadata';
+import { getPageJuzNumber, locateAyah, parseAyahId, parsePageNumber } from './metadata';
 
 describe('locateAyah', () => {
   it.each([
@@ -17,6 +17,20 @@ describe('locateAyah', () => {
       juzNumber,
     });
   });
+});
+
+// The headers of the Madinah print, as Quran for Android's page data gives them.
+it.each([
+  [61, 3],
+  [62, 4],
+  [121, 6],
+  [122, 7],
+  [201, 10],
+  [202, 11],
+  [501, 25],
+  [502, 26],
+])('heads page %i with juz %i', (pageNumber, expectedJuzNumber) => {
+  expect(getPageJuzNumber(loadQuranMetadata(), pageNumber)).toBe(expectedJuzNumber);
 });
 
 describe('parsePageNumber', () => {

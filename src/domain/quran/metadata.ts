@@ -71,6 +71,13 @@ export function getPageLastAyahId(metadata: QuranMetadata, pageNumber: number): 
   return pageNumber === PAGE_COUNT ? AYAH_COUNT : getPageFirstAyahId(metadata, pageNumber + 1) - 1;
 }
 
+/** Where a juz begins within a page, the printed header names the juz of the middle ayah. */
+export function getPageJuzNumber(metadata: QuranMetadata, pageNumber: number): number {
+  const firstAyahId = getPageFirstAyahId(metadata, pageNumber);
+  const middleAyahId = Math.ceil((firstAyahId + getPageLastAyahId(metadata, pageNumber)) / 2);
+  return locateAyah(metadata, middleAyahId).juzNumber;
+}
+
 function parseOrdinal(text: string, maximum: number): number | null {
   const digits = convertToLatinDigits(text).trim();
   const value = Number(digits);

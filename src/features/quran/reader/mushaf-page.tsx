@@ -2,12 +2,7 @@ import { Canvas, Picture } from '@shopify/react-native-skia';
 import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  getPageFirstAyahId,
-  isOpeningPage,
-  listPageSurahs,
-  locateAyah,
-} from '../../../domain/quran';
+import { getPageJuzNumber, isOpeningPage, listPageSurahs } from '../../../domain/quran';
 import { useFormatter } from '../../../i18n';
 import { loadQuranMetadata } from '../../../storage';
 import { SPACING, Text, useTheme } from '../../../ui';
@@ -44,7 +39,7 @@ export const MushafPage = memo(function MushafPage({
     [typesetter, pageNumber, width, height, marginHeight],
   );
   const metadata = loadQuranMetadata();
-  const { juzNumber } = locateAyah(metadata, getPageFirstAyahId(metadata, pageNumber));
+  const juzNumber = getPageJuzNumber(metadata, pageNumber);
   const surahNames = listPageSurahs(metadata, pageNumber).map(({ name }) => name[language]);
   return (
     <View style={[styles.page, { width, height }]} testID={`page-${pageNumber}`}>
