@@ -107,6 +107,12 @@ describe('the compass', () => {
   });
 });
 
+it('does not offer AR on a phone without a magnetometer', async () => {
+  await openQibla(QIBLA_SCENARIOS['qibla-no-magnetometer']);
+
+  expect(screen.queryByTestId('open-ar')).toBeNull();
+});
+
 describe('the sensors', () => {
   it('stop on another tab', async () => {
     const { services } = await openQibla(QIBLA_SCENARIOS['qibla-turn']);

@@ -8,6 +8,7 @@ import { Screen, ScreenScrollView, TabHeader } from '../../ui';
 import { ArButton } from '../premium';
 import { CompassView } from './compass-view';
 import { NearKaabaView } from './near-kaaba-view';
+import { useHasCompass } from './use-has-compass';
 import { useQibla } from './use-qibla';
 
 export function QiblaScreen(): ReactNode {
@@ -16,13 +17,14 @@ export function QiblaScreen(): ReactNode {
   const savedLocation = useSavedLocation();
   const { state, requestPosition } = useQibla();
   const usesPrecisePosition = state.status === 'found' && isNearKaaba(savedLocation);
+  const canUseAr = useHasCompass() && state.status === 'found';
   return (
     <Screen>
       <TabHeader
         title={t`Qibla`}
         subtitle={usesPrecisePosition ? t`Your precise location` : savedLocation.name[language]}
       >
-        {state.status === 'found' && <ArButton />}
+        {canUseAr && <ArButton />}
       </TabHeader>
       <ScreenScrollView>
         {state.status === 'found' ? (

@@ -81,18 +81,9 @@ export function startCompass(
     }
   }
 
-  // A missing sensor emits nothing, so the subscription need not wait for the check.
   const unsubscribe = motion.subscribeToSamples(handleSample);
-  void motion.hasCompass().then((hasCompass) => {
-    if (!hasCompass) {
-      setGuidance('unavailable');
-    }
-  });
-
   return () => {
     unsubscribe();
-    if (guidance.status !== 'unavailable') {
-      setGuidance('waiting');
-    }
+    setGuidance('waiting');
   };
 }

@@ -18,6 +18,7 @@ import {
 import { MS_PER_DAY } from '../../domain/time';
 import { useServices } from '../../services';
 import { type CompassGuidance, INITIAL_GUIDANCE, startCompass } from './start-compass';
+import { useHasCompass } from './use-has-compass';
 
 /** The shared values follow every sensor sample without a render. */
 export interface Compass extends CompassGuidance {
@@ -42,6 +43,7 @@ export function useCompass(
 ): Compass {
   const services = useServices();
   const isVisible = useIsScreenVisible();
+  const hasCompass = useHasCompass();
   const day = useNow(MS_PER_DAY);
   const [guidance, setGuidance] = useState(INITIAL_GUIDANCE);
   const targetHeading = useRef(0);
@@ -57,6 +59,7 @@ export function useCompass(
     pitchDegrees.set(withSpring(reading.pitchDegrees, SPRING));
   });
 
+  // A missing sensor emits nothing, so the subscription does not depend on `hasCompass`.
   useEffect(() => {
     if (!isVisible) {
       return;
@@ -69,5 +72,6 @@ export function useCompass(
     });
   }, [services, isVisible]);
 
-  return { ...guidance, headingDegrees, pitchDegrees, offsetDegrees };
+  const status = hasCompass ? guidance.status : 'unavailable';
+  return { ...guidance, status, headingDegrees, pitchDegrees, offsetDegrees };
 }
