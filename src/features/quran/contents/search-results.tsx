@@ -3,12 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { memo, type ReactNode, useMemo } from 'react';
 
-import {
-  type MetadataMatch,
-  searchMetadata,
-  searchText,
-  type TextMatch,
-} from '../../../domain/quran';
+import { type QuranMatch, searchQuran } from '../../../domain/quran';
 import { useFormatter } from '../../../i18n';
 import { loadQuranMetadata, loadQuranSearchIndex } from '../../../storage';
 import { GroupItem, ScreenList, ScreenScrollView, Section, StatusView } from '../../../ui';
@@ -22,10 +17,7 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
   const { t } = useLingui();
   const { formatDigits, formatNumber } = useFormatter();
   const matches = useMemo(
-    () => [
-      ...searchMetadata(loadQuranMetadata(), query),
-      ...searchText(loadQuranSearchIndex(), query),
-    ],
+    () => searchQuran(loadQuranMetadata(), loadQuranSearchIndex(), query),
     [query],
   );
   const matchCount = matches.length;
@@ -61,7 +53,7 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
   );
 });
 
-function MatchRow({ match }: { match: MetadataMatch | TextMatch }): ReactNode {
+function MatchRow({ match }: { match: QuranMatch }): ReactNode {
   switch (match.kind) {
     case 'surah':
       return <SurahRow surah={match.surah} />;
