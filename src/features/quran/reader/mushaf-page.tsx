@@ -11,11 +11,9 @@ import { useTypesetter } from '../typesetting/quran-font';
 import { useQuranLabels } from '../use-quran-labels';
 import { type AyahSelection, AyahTarget } from './ayah-target';
 import { OpeningOrnaments } from './opening-ornaments';
+import { getMarginHeight } from './page-margins';
 import { SurahBanner } from './surah-banner';
 
-// On a tall screen the margins are as high as the controls, which then cover no text.
-const MIN_TALL_PAGE_HEIGHT = 700;
-const MARGIN_HEIGHTS = { tall: 66, short: 26 };
 const BANNER_HEIGHT_RATIO = 0.88;
 
 interface MushafPageProps extends AyahSelection {
@@ -33,7 +31,7 @@ export const MushafPage = memo(function MushafPage({
   const { formatNumber, joinDetails, language } = useFormatter();
   const { formatJuz } = useQuranLabels();
   const typesetter = useTypesetter();
-  const marginHeight = MARGIN_HEIGHTS[height >= MIN_TALL_PAGE_HEIGHT ? 'tall' : 'short'];
+  const marginHeight = getMarginHeight(height);
   const layout = useMemo(
     () => layOutPage(typesetter, pageNumber, { width, height, marginHeight }),
     [typesetter, pageNumber, width, height, marginHeight],

@@ -2,9 +2,11 @@ import { type ReactNode, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
+  type DerivedValue,
   Easing,
   type SharedValue,
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -15,6 +17,7 @@ import { PAGE_COUNT } from '../../../domain/quran';
 import { TRANSITION_MS } from '../../../ui';
 import type { AyahSelection } from './ayah-target';
 import { MushafPage } from './mushaf-page';
+import { getScaleBetweenControls } from './page-margins';
 
 const ACTIVATION_DISTANCE = 12;
 // Shorter than a long press.
@@ -23,19 +26,26 @@ const MAX_TAP_DURATION_MS = 300;
 const PROJECTION_SECONDS = 0.2;
 const TURN_DISTANCE = 90;
 
-function animateTo(pageNumber: number): number {
+function animateTo(value: number): number {
   'worklet';
-  return withTiming(pageNumber, { duration: TRANSITION_MS, easing: Easing.out(Easing.cubic) });
+  return withTiming(value, { duration: TRANSITION_MS, easing: Easing.out(Easing.cubic) });
 }
 
 interface PageViewProps extends AyahSelection {
   pageNumber: number;
+  areControlsVisible: boolean;
   onTurn: (pageNumber: number) => void;
   onTap: () => void;
 }
 
 /** Mounts the current page and its neighbors. The next page is on the left in both languages. */
-export function PageView({ pageNumber, onTurn, onTap, ...selection }: PageViewProps): ReactNode {
+export function PageView({
+  pageNumber,
+  areControlsVisible,
+  onTurn,
+  onTap,
+  ...selection
+}: PageViewProps): ReactNode {
   const { width, height: screenHeight } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const height = screenHeight - insets.top - insets.bottom;
@@ -43,6 +53,8 @@ export function PageView({ pageNumber, onTurn, onTap, ...selection }: PageViewPr
   const nextPage = Math.min(pageNumber + 1, PAGE_COUNT);
   // The page number at the center of the screen. It is fractional during a turn.
   const position = useSharedValue(pageNumber);
+  const targetScale = areControlsVisible ? getScaleBetweenControls(height) : 1;
+  const scale = useDerivedValue(() => animateTo(targetScale));
 
   useLayoutEffect(() => {
     const isNeighbor = Math.abs(position.get() - pageNumber) <= 1;
@@ -79,6 +91,7 @@ export function PageView({ pageNumber, onTurn, onTap, ...selection }: PageViewPr
             pageNumber={number}
             isCurrent={number === pageNumber}
             position={position}
+            scale={scale}
             width={width}
           >
             <MushafPage pageNumber={number} width={width} height={height} {...selection} />
@@ -93,13 +106,21 @@ interface PageSlotProps {
   pageNumber: number;
   isCurrent: boolean;
   position: SharedValue<number>;
+  scale: DerivedValue<number>;
   width: number;
   children: ReactNode;
 }
 
-function PageSlot({ pageNumber, isCurrent, position, width, children }: PageSlotProps): ReactNode {
+function PageSlot({
+  pageNumber,
+  isCurrent,
+  position,
+  scale,
+  width,
+  children,
+}: PageSlotProps): ReactNode {
   const style = useAnimatedStyle(() => ({
-    transform: [{ translateX: (position.get() - pageNumber) * width }],
+    transform: [{ translateX: (position.get() - pageNumber) * width }, { scale: scale.get() }],
   }));
   return (
     <Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, style]}>

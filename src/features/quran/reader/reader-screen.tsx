@@ -57,6 +57,7 @@ function ReaderContent(): ReactNode {
         {isPageView ? (
           <PageView
             pageNumber={position.pageNumber}
+            areControlsVisible={reader.areControlsVisible}
             onTurn={reader.swipeToPage}
             onTap={reader.toggleControls}
             {...selection}
