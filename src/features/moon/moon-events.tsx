@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Moon } from '../../components/moon/moon-canvas';
 import { getOtherCalendar } from '../../domain/calendar';
@@ -10,6 +10,8 @@ import { useFormatter } from '../../i18n';
 import { useSavedLocation, useSetting } from '../../storage';
 import { ICON_SIZE, Row, RowGroup, SPACING, Text } from '../../ui';
 import { PHASE_NAMES } from './phase-names';
+
+const MIN_INLINE_WIDTH = 320;
 
 /** The next new moon and full moon from `date` on. */
 export const MoonEvents = memo(function MoonEvents({
@@ -39,6 +41,7 @@ function EventRow({ event, timeZone, isSouthUp }: EventRowProps): ReactNode {
   const { t } = useLingui();
   const { formatDate, formatTime, joinDetails } = useFormatter();
   const calendar = useSetting('primaryCalendar');
+  const { width, fontScale } = useWindowDimensions();
   const isNew = event.phase === 'new';
   const appearance = { illuminatedFraction: isNew ? 0 : 1, isWaxing: isNew, isSouthUp };
   return (
@@ -46,7 +49,9 @@ function EventRow({ event, timeZone, isSouthUp }: EventRowProps): ReactNode {
       <Moon appearance={appearance} diameter={ICON_SIZE.large} />
       <View style={styles.row}>
         <Row title={t(PHASE_NAMES[event.phase])}>
-          <View style={styles.dates}>
+          <View
+            style={width < MIN_INLINE_WIDTH * fontScale ? styles.belowTitle : styles.besideTitle}
+          >
             <Text font="medium">{formatDate(event.date, calendar)}</Text>
             <Text variant="caption" color="textSecondary">
               {joinDetails([
@@ -64,5 +69,6 @@ function EventRow({ event, timeZone, isSouthUp }: EventRowProps): ReactNode {
 const styles = StyleSheet.create({
   event: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.lg },
   row: { flex: 1 },
-  dates: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  belowTitle: { width: '100%' },
+  besideTitle: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
 });

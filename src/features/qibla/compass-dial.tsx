@@ -7,7 +7,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Kaaba } from '../../components/qibla/kaaba';
 import { RADIANS_PER_DEGREE } from '../../domain/math';
-import { COLOR_SCHEMES, Icon, ICON_SIZE, RADIUS, Text, useTheme } from '../../ui';
+import { COLOR_SCHEMES, Icon, RADIUS, Text, useTheme } from '../../ui';
 import { DIAL_RADIUS, DIAL_SIZE, DialCanvas } from './dial-canvas';
 import type { Compass } from './use-compass';
 
@@ -17,6 +17,8 @@ const MAX_HEIGHT_FRACTION = 0.465;
 const LABEL_RADIUS = 112;
 const KAABA_BADGE_SIZE = 50;
 const KAABA_SIZE = 30;
+const SUN_SIZE = 16;
+const SUN_BADGE_PADDING = 6;
 
 const STATUSES_WITH_HEADING: Compass['status'][] = ['lowAccuracy', 'misaligned', 'aligned'];
 
@@ -51,7 +53,7 @@ export function CompassDial({ compass, bearingDegrees, sunDegrees }: CompassDial
           </View>
           {sunDegrees !== null && (
             <DialMarker azimuthDegrees={sunDegrees} {...rim}>
-              <SunBadge />
+              <SunBadge scale={scale} />
             </DialMarker>
           )}
           <DialMarker azimuthDegrees={bearingDegrees} {...rim}>
@@ -114,11 +116,14 @@ function CardinalLabels(circle: MarkerCircle): ReactNode {
   ));
 }
 
-function SunBadge(): ReactNode {
+function SunBadge({ scale }: { scale: number }): ReactNode {
   const backgroundColor = useTheme().colors.accentContainer;
   return (
-    <View style={[styles.sunBadge, { backgroundColor }]} testID="sun-marker">
-      <Icon glyph={SunIcon} color="accent" size={ICON_SIZE.small} weight="fill" />
+    <View
+      style={[styles.sunBadge, { backgroundColor, padding: SUN_BADGE_PADDING * scale }]}
+      testID="sun-marker"
+    >
+      <Icon glyph={SunIcon} color="accent" size={SUN_SIZE * scale} weight="fill" />
     </View>
   );
 }
@@ -136,7 +141,7 @@ function KaabaBadge({ scale }: { scale: number }): ReactNode {
 const styles = StyleSheet.create({
   dial: { alignSelf: 'center', overflow: 'hidden', pointerEvents: 'none' },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  sunBadge: { padding: 6, borderRadius: RADIUS.full },
+  sunBadge: { borderRadius: RADIUS.full },
   kaabaBadge: {
     borderWidth: 2,
     borderRadius: RADIUS.full,

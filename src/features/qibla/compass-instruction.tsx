@@ -3,7 +3,13 @@ import { ArrowBendUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowBendUp
 import { ArrowBendUpRightIcon } from 'phosphor-react-native/src/icons/ArrowBendUpRight';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { useFormatter } from '../../i18n';
 import { Icon, SPACING, Text, useTheme } from '../../ui';
@@ -12,6 +18,9 @@ import type { CompassGuidance } from './start-compass';
 
 // A screen reader would otherwise queue every angle of a turn.
 const ANNOUNCEMENT_DEBOUNCE_MS = 700;
+const MIN_SIDE_BY_SIDE_WIDTH = 260;
+// A larger hint would push the AR arrow over the marker.
+const MAX_HINT_FONT_SCALE = 1.4;
 
 /** Announces `text` once it is stable. `aria-live` has no effect on iOS. */
 function useAnnouncement(text: string): void {
@@ -82,7 +91,12 @@ function Instruction({ symbol, title, color }: InstructionProps): ReactNode {
           {title}
         </Text>
       </View>
-      <Text variant="caption" color="textSecondary" isCentered>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+      >
         {t`Keep the phone away from metal and magnets`}
       </Text>
     </View>
@@ -92,15 +106,17 @@ function Instruction({ symbol, title, color }: InstructionProps): ReactNode {
 function CalibrationPrompt(): ReactNode {
   const { t } = useLingui();
   const message = t`Move the phone in a figure eight, away from metal and magnets.`;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width < MIN_SIDE_BY_SIDE_WIDTH * fontScale;
   useAnnouncement(message);
   return (
-    <View accessible style={[styles.instruction, styles.row, styles.prompt]}>
+    <View accessible style={[styles.instruction, !isStacked && styles.row, styles.prompt]}>
       <FigureEight />
       <View style={styles.flexible}>
-        <Text variant="bodyLarge" font="semibold" color="accent">
+        <Text variant="bodyLarge" font="semibold" color="accent" isCentered={isStacked}>
           {t`Calibrate the compass`}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" isCentered={isStacked}>
           {message}
         </Text>
       </View>
@@ -112,6 +128,6 @@ const styles = StyleSheet.create({
   // Fits the tallest instruction, so that the dial does not move when the status changes.
   instruction: { minHeight: 72, justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  prompt: { gap: SPACING.md, paddingHorizontal: SPACING.sm },
+  prompt: { alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.sm },
   flexible: { flexShrink: 1 },
 });

@@ -93,14 +93,12 @@ function OpenPortion({
 
 function LimitRow({ label, ayahId }: { label: string; ayahId: AyahId }): ReactNode {
   const { formatPage, formatReference } = useQuranLabels();
+  const { pageNumber } = locateAyah(loadQuranMetadata(), ayahId);
   return (
-    <Row title={label}>
-      <View style={styles.limit}>
-        <Text font="medium">{formatReference(ayahId)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {formatPage(locateAyah(loadQuranMetadata(), ayahId).pageNumber)}
-        </Text>
-      </View>
+    <Row title={label} subtitle={formatPage(pageNumber)}>
+      <Text font="medium" style={styles.reference}>
+        {formatReference(ayahId)}
+      </Text>
     </Row>
   );
 }
@@ -108,5 +106,5 @@ function LimitRow({ label, ayahId }: { label: string; ayahId: AyahId }): ReactNo
 const styles = StyleSheet.create({
   actions: { gap: SPACING.sm, padding: SPACING.lg },
   buttons: { gap: SPACING.sm, paddingTop: SPACING.sm },
-  limit: { flexShrink: 1, alignItems: 'flex-end' },
+  reference: { flexShrink: 1 },
 });

@@ -23,6 +23,9 @@ import { useQuranLabels } from '../use-quran-labels';
 import { useBookmark } from './use-bookmark';
 import type { ReadingPosition } from './use-reading-position';
 
+// Keeps the label on one line between the four buttons of the narrowest screen.
+const MAX_PAGE_LABEL_FONT_SCALE = 1.15;
+
 interface PageControlsProps {
   position: ReadingPosition;
   onStep: (pageNumber: number) => void;
@@ -84,7 +87,7 @@ function PageStepper({
           variant="label"
           font="semibold"
           isCentered
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_PAGE_LABEL_FONT_SCALE}
         >
           {formatPage(pageNumber)}
         </Text>
@@ -129,6 +132,6 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
   },
 });
