@@ -41,7 +41,6 @@ export function ContentsScreen(): ReactNode {
         title={t`Go to a page`}
         submitLabel={t`Open the page`}
         {...pageSheet}
-
         onSubmit={openPage}
       />
     </Screen>

@@ -54,7 +54,6 @@ export interface AyahArea extends Extent {
 
 export interface PageLayout {
   picture: SkPicture;
-  fontSize: number;
   lineWidth: number;
   lineHeight: number;
   banners: { surah: Surah; y: number }[];
@@ -128,5 +127,5 @@ export function layOutPage(
   const banners = lines
     .filter((line) => line.kind === 'banner')
     .map((line) => ({ surah: line.surah, y: getLineY(line) }));
-  return { picture, fontSize, lineWidth: fontSize * lineWidthEm, lineHeight, banners, ayahAreas };
+  return { picture, lineWidth: fontSize * lineWidthEm, lineHeight, banners, ayahAreas };
 }
