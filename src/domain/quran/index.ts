@@ -3,5 +3,6 @@ export * from './metadata';
 export * from './page';
 export * from './search';
 export * from './search-alphabet';
+export * from './search-metadata';
 export * from './search-text';
 export * from './text';
