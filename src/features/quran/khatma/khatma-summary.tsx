@@ -1,11 +1,14 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { KhatmaProgress } from '../../../domain/quran';
 import { useFormatter } from '../../../i18n';
 import { BrandCard, ProgressBar, SPACING, Text } from '../../../ui';
+
+// Three figures fit on one row of the narrowest screen.
+const MIN_FIGURE_WIDTH = 72;
 
 function useLeadDescription(leadPageCount: number): string {
   const { t } = useLingui();
@@ -45,8 +48,9 @@ export function KhatmaSummary({ progress }: { progress: KhatmaProgress }): React
 
 function Figure({ value, label }: { value: number; label: string }): ReactNode {
   const { formatNumber } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={[styles.figure, { flexBasis: MIN_FIGURE_WIDTH * fontScale }]}>
       <Text variant="headline">{formatNumber(value)}</Text>
       <Text variant="caption" color="textSecondary">
         {label}
