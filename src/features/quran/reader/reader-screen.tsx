@@ -38,7 +38,7 @@ function ReaderContent(): ReactNode {
   const { language } = useFormatter();
   const reader = useReader();
   const { position, selection } = reader;
-  const { view, textSize } = useQuranState('preferences');
+  const { view } = useQuranState('preferences');
   const isPageView = view === 'page';
   const bar = { isOverlay: isPageView, isVisible: reader.areControlsVisible || !isPageView };
   return (
@@ -65,8 +65,8 @@ function ReaderContent(): ReactNode {
         ) : (
           <TextView
             // A new key mounts the list again at the current ayah.
-            key={`${reader.scrollRequestCount}-${textSize}`}
-            initialAyahId={position.ayahId}
+            key={reader.scrollRequestCount}
+            ayahId={position.ayahId}
             onScrollToAyah={position.readTo}
             {...selection}
           />

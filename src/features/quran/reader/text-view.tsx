@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { createRange } from '../../../domain/math';
@@ -27,17 +27,26 @@ const BANNER_HEIGHT = 40;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 25, waitForInteraction: true };
 
 interface TextViewProps extends AyahSelection {
-  /** Read when the view mounts. */
-  initialAyahId: AyahId;
+  /** The list starts here when it mounts, and does not follow a later change. */
+  ayahId: AyahId;
   onScrollToAyah: (ayahId: AyahId) => void;
 }
 
-export function TextView({
-  initialAyahId,
-  onScrollToAyah,
-  ...selection
-}: TextViewProps): ReactNode {
-  const [initialIndex] = useState(initialAyahId - 1);
+/** When the rows change height, the same scroll offset is another ayah, so the list mounts again. */
+export function TextView(props: TextViewProps): ReactNode {
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  const { textSize } = useQuranState('preferences');
+  // The fixed width keeps the old list from reporting an ayah before the frame updates.
+  return (
+    <View style={[styles.list, { width }]}>
+      <AyahList key={`${width}-${fontScale}-${textSize}`} {...props} />
+    </View>
+  );
+}
+
+function AyahList({ ayahId, onScrollToAyah, ...selection }: TextViewProps): ReactNode {
+  const [initialIndex] = useState(ayahId - 1);
   const listRef = useRef<FlashListRef<AyahId>>(null);
 
   // `initialScrollIndex` uses estimated row heights, and can miss a distant row.
@@ -114,6 +123,7 @@ function SurahHeading({ surah, fontSize, width }: SurahHeadingProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   row: { alignSelf: 'center' },
   heading: { gap: SPACING.sm, paddingTop: SPACING.lg },
   ayah: { paddingVertical: SPACING.lg },
