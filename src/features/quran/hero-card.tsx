@@ -70,7 +70,9 @@ function ReadingLink(): ReactNode {
         <Text variant="caption" font="semibold" color="accent">
           {lastRead ? t`Continue reading` : t`Read the Quran`}
         </Text>
-        <Text variant="title">{surah.name[language]}</Text>
+        <Text variant="title" font={language === 'ar' ? 'serif' : undefined}>
+          {surah.name[language]}
+        </Text>
         <Text variant="label" font="regular" color="textSecondary">
           {joinDetails([formatAyah(ayahNumber), formatPage(pageNumber)])}
         </Text>

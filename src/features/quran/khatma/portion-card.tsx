@@ -28,7 +28,7 @@ export function PortionCard({ khatma, onChooseDate }: PortionCardProps): ReactNo
   const readButton = (
     <Button
       label={t`Continue the khatma`}
-      variant={status === 'active' ? 'primary' : 'secondary'}
+      variant={status === 'overdue' ? 'secondary' : 'primary'}
       onPress={() => openPage(nextPageNumber)}
     />
   );
