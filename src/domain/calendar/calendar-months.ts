@@ -2,6 +2,7 @@ import { convertToHijri, findHijriMonthIndex, getHijriMonthStart } from '../hijr
 import {
   convertToEpochDay,
   convertToIsoDate,
+  countDaysBetween,
   createDateFields,
   type DateFields,
   findGregorianMonthIndex,
@@ -13,6 +14,8 @@ import {
   parseIsoDate,
 } from '../time';
 import type { CalendarSystem } from './calendar-system';
+
+const MAX_DAYS_WITHOUT_YEAR = 300;
 
 /** Returns the first epoch day of a month of either calendar. */
 export function getMonthStart(
@@ -43,16 +46,26 @@ export function getDateFields(
   return calendar === 'hijri' ? convertToHijri(date, hijriAdjustmentDays) : parseIsoDate(date);
 }
 
-/** The inverse of `getDateFields`. A day that the month lacks gives the month's last day. */
-export function resolveDateFields(
+/** A day that the month lacks gives the month's last day. */
+export function resolveEpochDay(
   { year, month, day }: DateFields,
   calendar: CalendarSystem,
   hijriAdjustmentDays: number,
-): IsoDate {
+): number {
   const monthIndex = getMonthIndex(year, month);
-  const firstDay = getMonthStart(monthIndex, calendar, hijriAdjustmentDays);
-  const lastDay = getMonthStart(monthIndex + 1, calendar, hijriAdjustmentDays) - 1;
-  return convertToIsoDate(Math.min(firstDay + day - 1, lastDay));
+  return Math.min(
+    getMonthStart(monthIndex, calendar, hijriAdjustmentDays) + day - 1,
+    getMonthStart(monthIndex + 1, calendar, hijriAdjustmentDays) - 1,
+  );
+}
+
+/** The inverse of `getDateFields`, with the clamping of `resolveEpochDay`. */
+export function resolveDateFields(
+  fields: DateFields,
+  calendar: CalendarSystem,
+  hijriAdjustmentDays: number,
+): IsoDate {
+  return convertToIsoDate(resolveEpochDay(fields, calendar, hijriAdjustmentDays));
 }
 
 export function addMonths(
@@ -90,4 +103,9 @@ export function listMonthDates(
 /** Returns whether `text` is a date that both calendars can show, with its neighboring years. */
 export function isSupportedDate(text: string): boolean {
   return isIsoDate(text) && text >= '1000-01-01' && text < '9000-01-01';
+}
+
+/** Returns whether `date` is so far from `today` that it must be shown with its year. */
+export function isYearAmbiguous(date: IsoDate, today: IsoDate): boolean {
+  return Math.abs(countDaysBetween(today, date)) > MAX_DAYS_WITHOUT_YEAR;
 }

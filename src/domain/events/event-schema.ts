@@ -5,6 +5,7 @@ import { createIntegerSchema } from '../math';
 import { PRAYER_TIME_NAMES } from '../prayer';
 import { RECORD_SCHEMA_ENTRIES } from '../records';
 import {
+  convertToEpochDay,
   type DateFields,
   isIsoDate,
   MINUTES_PER_DAY,
@@ -28,6 +29,9 @@ export const DATE_LIMITS = {
   gregorian: { minYear: 1600, maxYear: 2999, maxDay: 31 },
   hijri: { minYear: 1008, maxYear: 2452, maxDay: 30 },
 } satisfies Record<CalendarSystem, object>;
+
+/** The last day on which an event can start. */
+export const MAX_EPOCH_DAY = convertToEpochDay(`${DATE_LIMITS.gregorian.maxYear}-12-31`);
 
 /** Returns whether `text` is an ISO date on which an event can start. */
 export function isEventDate(text: string): boolean {

@@ -1,6 +1,6 @@
-import { convertToEpochDay, getGregorianMonthStart, getMonthIndex, type IsoDate } from '../time';
+import { convertToEpochDay, type IsoDate } from '../time';
 import type { CalendarEvent } from './event';
-import { DATE_LIMITS } from './event-schema';
+import { MAX_EPOCH_DAY } from './event-schema';
 import { listOccurrences, MAX_PRAYER_SHIFT_DAYS } from './expand-occurrences';
 import type { ExpansionContext } from './expansion-context';
 import { createOccurrence, type Occurrence } from './occurrence';
@@ -17,8 +17,7 @@ export function listNextOccurrences(
 ): Occurrence[] {
   const series = getSeriesRange(event, context.hijriAdjustmentDays);
   const firstDay = Math.max(convertToEpochDay(firstDate), series.firstDay);
-  const calendarEnd = getGregorianMonthStart(getMonthIndex(DATE_LIMITS.gregorian.maxYear + 1, 1));
-  const searchEnd = Math.min(series.lastDay, calendarEnd - 1);
+  const searchEnd = Math.min(series.lastDay, MAX_EPOCH_DAY);
   for (let dayCount = INITIAL_SEARCH_DAYS; ; dayCount *= 2) {
     const lastDay = Math.min(firstDay + dayCount, searchEnd);
     const days = listSeriesDays(event, { firstDay, lastDay }, context.hijriAdjustmentDays);

@@ -1,31 +1,12 @@
-import { type CalendarSystem, findMonthIndex, getMonthStart } from '../calendar';
+import { type CalendarSystem, findMonthIndex, getMonthStart, resolveEpochDay } from '../calendar';
 import { getModulo } from '../math';
-import {
-  type DateFields,
-  DAYS_PER_WEEK,
-  getEpochWeekday,
-  getMonthIndex,
-  MONTHS_PER_YEAR,
-} from '../time';
+import { DAYS_PER_WEEK, getEpochWeekday, getMonthIndex, MONTHS_PER_YEAR } from '../time';
 import { type CalendarEvent, LAST_ORDINAL, type Recurrence, type RecurrencePattern } from './event';
 
 /** Epoch days, both included. */
 export interface DayRange {
   firstDay: number;
   lastDay: number;
-}
-
-/** A day that the month lacks gives the month's last day. */
-function resolveEpochDay(
-  { year, month, day }: DateFields,
-  calendar: CalendarSystem,
-  hijriAdjustmentDays: number,
-): number {
-  const monthIndex = getMonthIndex(year, month);
-  return Math.min(
-    getMonthStart(monthIndex, calendar, hijriAdjustmentDays) + day - 1,
-    getMonthStart(monthIndex + 1, calendar, hijriAdjustmentDays) - 1,
-  );
 }
 
 /** Returns the first of `origin`, `origin + step`, `origin + 2 * step`… that is at least `minimum`. */

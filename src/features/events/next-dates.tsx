@@ -3,16 +3,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useToday } from '../../components';
-import { getOtherCalendar } from '../../domain/calendar';
+import { getOtherCalendar, isYearAmbiguous } from '../../domain/calendar';
 import { listNextOccurrences, type Occurrence } from '../../domain/events';
-import { addDays, countDaysBetween } from '../../domain/time';
+import { addDays } from '../../domain/time';
 import { useFormatter } from '../../i18n';
 import { useExpansionContext, useSetting } from '../../storage';
 import { createStylesHook, RADIUS, SPACING, Text } from '../../ui';
 
 const DATE_COUNT = 3;
-// A date further from today is ambiguous without its year.
-const MAX_DAYS_WITHOUT_YEAR = 300;
 
 /** The next three dates of the series after `date`, in both calendars. */
 export function NextDates({ event, date }: Pick<Occurrence, 'event' | 'date'>): ReactNode {
@@ -25,9 +23,7 @@ export function NextDates({ event, date }: Pick<Occurrence, 'event' | 'date'>): 
   const dates = listNextOccurrences(event, addDays(date, 1), DATE_COUNT, context).map(
     (occurrence) => occurrence.date,
   );
-  const includesYear = dates.some(
-    (nextDate) => Math.abs(countDaysBetween(today, nextDate)) > MAX_DAYS_WITHOUT_YEAR,
-  );
+  const includesYear = dates.some((nextDate) => isYearAmbiguous(nextDate, today));
   return (
     <View style={styles.section}>
       <Text variant="caption" color="textSecondary">

@@ -43,6 +43,26 @@ describe('text', () => {
   });
 });
 
+describe('an HTML description', () => {
+  function importNotes(uid, description) {
+    return importEvent([...TIMES, `UID:${uid}`, `DESCRIPTION:${description}`]).events[0].notes;
+  }
+
+  it.each([
+    ['<b>Tea</b> &amp\\; dates<br>&lt\\;b&gt\\;', 'Tea & dates\n<b>'],
+    ['Bring:<ul><li>Tea</li><li>Dates</li></ul>', 'Bring:\n- Tea\n- Dates'],
+    ['<a href="https://example.com">Map</a>', 'Map (https://example.com)'],
+    ['<a href="https://example.com">https://example.com</a>', 'https://example.com'],
+    ['Ask Ali <a@example.com>', 'Ask Ali <a@example.com>'],
+  ])('from Google Calendar becomes plain text: %s', (description, expectedNotes) => {
+    expect(importNotes('a@google.com', description)).toBe(expectedNotes);
+  });
+
+  it('from another program is kept as it is', () => {
+    expect(importNotes('a@example.com', 'Use <br> here')).toBe('Use <br> here');
+  });
+});
+
 describe('alarms', () => {
   it.each([
     ['before the start', buildAlarm('TRIGGER:-P0DT0H10M0S'), [10]],
@@ -82,6 +102,7 @@ describe('alarms', () => {
     ['after the start', buildAlarm('TRIGGER:PT5M'), 'droppedAlarms'],
     ['five weeks before the start', buildAlarm('TRIGGER:-P5W'), 'droppedAlarms'],
     ['that repeats', buildAlarm('TRIGGER:-PT15M\r\nREPEAT:2\r\nDURATION:PT5M'), 'droppedAlarms'],
+    ['with a malformed trigger', buildAlarm('TRIGGER:-P'), 'droppedAlarms'],
     ['by e-mail', buildAlarm('TRIGGER:-PT5M', 'EMAIL'), 'emailAlarm'],
   ])('names an event with an alarm %s', (_, alarm, kind) => {
     expect(importEvent([...TIMES, ...alarm]).changes).toEqual([{ kind }]);

@@ -43,8 +43,10 @@ export function convertAlarms({ alarms, rule, start }: SourceEvent): {
   changes: ImportChange[];
 } {
   const originMinutes = start.kind === 'date' ? ALL_DAY_REMINDER_MINUTE_OF_DAY : 0;
-  const usableAlarms = alarms.filter(({ isAbsolute }) => !isAbsolute || rule === null);
-  const distinctMinutes = new Set(usableAlarms.map((alarm) => originMinutes - alarm.offsetMinutes));
+  const usableMinutes = alarms
+    .filter(({ isAbsolute }) => !isAbsolute || rule === null)
+    .flatMap(({ offsetMinutes }) => (offsetMinutes === null ? [] : originMinutes - offsetMinutes));
+  const distinctMinutes = new Set(usableMinutes);
   const reminderMinutes = [...distinctMinutes]
     .filter(
       (minutes) => Number.isInteger(minutes) && minutes >= 0 && minutes <= MAX_REMINDER_MINUTES,
@@ -54,7 +56,7 @@ export function convertAlarms({ alarms, rule, start }: SourceEvent): {
 
   const changes: ImportChange[] = [];
   if (
-    usableAlarms.length < alarms.length ||
+    usableMinutes.length < alarms.length ||
     reminderMinutes.length < distinctMinutes.size ||
     alarms.some(({ isRepeated }) => isRepeated)
   ) {

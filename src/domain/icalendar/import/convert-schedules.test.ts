@@ -33,6 +33,19 @@ describe('rules', () => {
     });
   });
 
+  it('repeats a yearly BYMONTHDAY in the month of DTSTART', () => {
+    const entry = importAllDayRule('20270215', 'FREQ=YEARLY;BYMONTHDAY=15;COUNT=2');
+    expect(listDates(entry)).toEqual(['2027-02-15', '2028-02-15']);
+  });
+
+  it('accepts BYHOUR, BYMINUTE and BYSECOND that repeat the time of DTSTART', () => {
+    const rule = 'RRULE:FREQ=DAILY;COUNT=2;BYHOUR=9;BYMINUTE=30;BYSECOND=0';
+    expect(listStarts(importEvent(['DTSTART:20270201T093000', rule]))).toEqual([
+      '2027-02-01T09:30',
+      '2027-02-02T09:30',
+    ]);
+  });
+
   it('omits the months that lack the day', () => {
     const entry = importAllDayRule('20270131', 'FREQ=MONTHLY;COUNT=3');
 
@@ -140,6 +153,17 @@ describe('exceptions and overrides', () => {
       '2027-02-03T01:00',
       '2027-02-05T14:00',
     ]);
+  });
+
+  it('reads a floating RECURRENCE-ID in the zone of DTSTART', () => {
+    const text = buildCalendarText([
+      ['UID:a', 'DTSTART;TZID=Asia/Tokyo:20270201T090000', 'SUMMARY:Visit', 'RRULE:FREQ=DAILY'],
+      ['UID:a', 'DTSTART;TZID=Asia/Tokyo:20270202T100000', 'RECURRENCE-ID:20270202T090000'],
+    ]);
+    expect(importText(text)[0]).toMatchObject({
+      events: [{ exceptions: [{ year: 2027, month: 2, day: 2 }] }],
+      changes: [],
+    });
   });
 
   it('deletes an occurrence whose override is canceled', () => {

@@ -1,3 +1,4 @@
+import { MAX_EPOCH_DAY } from '../../events';
 import { getLocalDate } from '../../time';
 import { SkippedEventError } from '../errors';
 import type { SourceEvent } from '../parse/source-event';
@@ -9,7 +10,7 @@ import { expandRule } from './expand-rule';
 import type { ImportContext, Schedule, ScheduleConversion } from './import-plan';
 import { convertRule, createOccurrenceSchedule } from './rule-schedules';
 import { findExceptionDay, findLastDay } from './series-bounds';
-import { convertSingleEvent, convertToWallMinute, MAX_EPOCH_DAY } from './single-schedule';
+import { convertSingleEvent, convertToWallMinute } from './single-schedule';
 
 // Each year of splitting adds 2 to 4 series that the user must edit or delete separately.
 const CLOCK_SPLIT_YEARS = 2;

@@ -26,6 +26,17 @@ describe('the file', () => {
     expect(listStarts(importText(text))).toEqual(['2027-02-01T09:00']);
   });
 
+  it.each(['RRULE:', 'EXDATE;VALUE=DATE:', 'RDATE: ', 'DTEND:', 'RECURRENCE-ID:'])(
+    'may have the empty property "%s"',
+    (line) => {
+      expect(listStarts(importEvent([line, ...VISIT]))).toEqual(['2027-02-01T09:00']);
+    },
+  );
+
+  it('may fold a line before its value', () => {
+    expect(listStarts(importEvent(['RRULE:\r\n FREQ=DAILY;COUNT=2', ...VISIT]))).toHaveLength(2);
+  });
+
   it('may hold several calendars', () => {
     const text = VISIT_TEXT + VISIT_TEXT.replace('UID:a', 'UID:b');
 
@@ -56,6 +67,8 @@ describe('a component that cannot be imported', () => {
     ['STATUS:CANCELLED', [START, 'STATUS:CANCELLED'], 'canceled'],
     ['an undefined TZID', ['DTSTART;TZID=Office:20270201T090000'], 'unknownTimeZone'],
     ['an hourly rule', [START, 'RRULE:FREQ=HOURLY'], 'unsupportedRule'],
+    ['another BYHOUR', [START, 'RRULE:FREQ=DAILY;BYHOUR=10'], 'unsupportedRule'],
+    ['two BYHOUR values', [START, 'RRULE:FREQ=DAILY;BYHOUR=9,21'], 'unsupportedRule'],
     ['BYWEEKNO', [START, 'RRULE:FREQ=YEARLY;BYWEEKNO=5'], 'unsupportedRule'],
     ['an EXRULE', [START, 'RRULE:FREQ=DAILY', 'EXRULE:FREQ=WEEKLY'], 'unsupportedRule'],
     ['a Chinese rule', [START, 'RRULE:FREQ=YEARLY;RSCALE=CHINESE'], 'unsupportedCalendar'],

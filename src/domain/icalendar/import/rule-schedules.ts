@@ -1,5 +1,5 @@
 import { getDateFields } from '../../calendar';
-import { getWallDay } from '../../events';
+import { getWallDay, MAX_EPOCH_DAY } from '../../events';
 import { convertToIsoDate, type DateFields } from '../../time';
 import type { SourceEvent } from '../parse/source-event';
 import type { SourceRule } from '../parse/source-rule';
@@ -7,12 +7,7 @@ import { getSourceMinute, type SourceTime } from '../parse/source-time';
 import { type ClockSegment, listClockSegments, type SeriesLimits } from './clock-segments';
 import { expandRule } from './expand-rule';
 import type { ImportChange, Schedule, ScheduleConversion } from './import-plan';
-import {
-  convertToWallMinute,
-  createSingleSchedule,
-  getSourceDuration,
-  MAX_EPOCH_DAY,
-} from './single-schedule';
+import { convertToWallMinute, createSingleSchedule, getSourceDuration } from './single-schedule';
 import { SHORTEST_MONTH_DAYS, splitRule, translateRule } from './translate-rule';
 
 /** A recurring VEVENT. Its days are epoch days on the clock of its DTSTART. */

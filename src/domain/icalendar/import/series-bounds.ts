@@ -1,8 +1,8 @@
+import { MAX_EPOCH_DAY } from '../../events';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../time';
 import type { SourceRule } from '../parse/source-rule';
 import { countElapsedMinutes, getSourceMinute, type SourceTime } from '../parse/source-time';
 import { expandRule } from './expand-rule';
-import { MAX_EPOCH_DAY } from './single-schedule';
 
 // Every day in this module is an epoch day on the clock of the series' DTSTART.
 

@@ -1,5 +1,4 @@
 import {
-  DATE_LIMITS,
   type EventTime,
   getWallDate,
   getWallInstant,
@@ -8,8 +7,6 @@ import {
 } from '../../events';
 import {
   areTimeZonesEquivalent,
-  getGregorianMonthStart,
-  getMonthIndex,
   getUtcOffsetMinutes,
   MINUTES_PER_DAY,
   MS_PER_MINUTE,
@@ -24,9 +21,6 @@ import {
   type SourceTime,
 } from '../parse/source-time';
 import type { Schedule, ScheduleConversion } from './import-plan';
-
-export const MAX_EPOCH_DAY =
-  getGregorianMonthStart(getMonthIndex(DATE_LIMITS.gregorian.maxYear + 1, 1)) - 1;
 
 export function isOnPhoneClock({ kind, zone }: SourceTime, timeZone: string): boolean {
   return (

@@ -10,6 +10,10 @@ const TIME_SUFFIX_PATTERN = /\nDT(?:START|END).*:\d{8}T\d{6}[^Z\s].*/;
 const PADDED_LINE_PATTERN =
   /^((?:BEGIN|END|DT|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID|TRIGGER|TZ).*\S)[ \t]+(?=\r?\n\S)/gim;
 
+// Some programs write a property that the event lacks with an empty value.
+const EMPTY_PROPERTY_PATTERN =
+  /\n(?:DTEND|DURATION|RRULE|EXRULE|RDATE|EXDATE|RECURRENCE-ID)[^:\n]*:[ \t]*\r?(?=\n\S)/gi;
+
 /** Runs an ical.js call, which reports bad input with `Error`, `TypeError` or `ParserError`. */
 export function callParser<Result>(parseInput: () => Result): Result {
   try {
@@ -24,7 +28,10 @@ export function parseComponent(text: string): JcalComponent {
   if (invalidLine !== undefined) {
     throw new SkippedEventError('malformed', `only Z may follow a time, received "${invalidLine}"`);
   }
-  return callParser(() => ICAL.parse(text.replace(PADDED_LINE_PATTERN, '$1')) as JcalComponent);
+  const normalizedText = text
+    .replace(EMPTY_PROPERTY_PATTERN, '')
+    .replace(PADDED_LINE_PATTERN, '$1');
+  return callParser(() => ICAL.parse(normalizedText) as JcalComponent);
 }
 
 export function parseDuration(value: unknown): InstanceType<typeof ICAL.Duration> {

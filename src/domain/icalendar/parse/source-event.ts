@@ -3,6 +3,7 @@ import { SkippedEventError } from '../errors';
 import { findProperty, getText, type JcalComponent, listProperties } from '../jcal';
 import { parseComponent, parseDuration } from './call-parser';
 import { readAlarms, type SourceAlarm } from './source-alarms';
+import { readNotes } from './source-notes';
 import { parseRule, parseRuleCalendar, type SourceRule } from './source-rule';
 import { addSeconds, readTimes, type SourceTime } from './source-time';
 import type { SourceZone, ZoneResolver } from './source-zone';
@@ -66,13 +67,6 @@ function applyAllDayFlag(event: JcalComponent, time: SourceTime): SourceTime {
     : time;
 }
 
-function readNotes(event: JcalComponent): string {
-  return ['description', 'location', 'url']
-    .map((name) => getText(event, name))
-    .filter((text) => text.trim() !== '')
-    .join('\n\n');
-}
-
 /** Parses the text of one component. Throws `SkippedEventError` unless it is a valid VEVENT. */
 export function parseSourceEvent(
   text: string,
@@ -88,8 +82,10 @@ export function parseSourceEvent(
   const listTimes = (name: string, zone: SourceZone): SourceTime[] =>
     listProperties(event, name).flatMap((property) => readTimes(property, zone, resolveZone));
 
-  const [recurrenceId] = listTimes('recurrence-id', floatingZone);
-  const [start = recurrenceId] = listTimes('dtstart', floatingZone);
+  const [statedStart] = listTimes('dtstart', floatingZone);
+  const localZone = statedStart?.kind === 'local' ? statedStart.zone : floatingZone;
+  const [recurrenceId] = listTimes('recurrence-id', localZone);
+  const start = statedStart ?? recurrenceId;
   if (start === undefined) {
     throw new SkippedEventError('malformed', 'VEVENT must have a DTSTART');
   }

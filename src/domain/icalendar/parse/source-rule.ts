@@ -3,7 +3,13 @@ import * as v from 'valibot';
 import { type CalendarSystem, getDateFields } from '../../calendar';
 import { MAX_RECURRENCE_INTERVAL } from '../../events';
 import { getElement } from '../../math';
-import { convertToIsoDate, getEpochWeekday, type Weekday, WEEKDAYS } from '../../time';
+import {
+  convertToIsoDate,
+  getEpochWeekday,
+  MINUTES_PER_HOUR,
+  type Weekday,
+  WEEKDAYS,
+} from '../../time';
 import { SkippedEventError } from '../errors';
 import { WEEKDAY_CODES } from '../jcal';
 import { parseTime, type SourceTime } from './source-time';
@@ -54,7 +60,7 @@ function createListSchema<Item>(
   );
 }
 
-// Strict, so that a part which is not understood, such as BYWEEKNO or BYHOUR, is never ignored.
+// Strict, so that a part which is not understood, such as BYWEEKNO, is never ignored.
 const rulePartsSchema = v.strictObject({
   freq: v.picklist(['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY']),
   rscale: v.optional(v.string()),
@@ -66,6 +72,9 @@ const rulePartsSchema = v.strictObject({
   bymonthday: createListSchema(v.number()),
   bymonth: createListSchema(v.number()),
   bysetpos: createListSchema(v.number()),
+  byhour: v.optional(v.number()),
+  byminute: v.optional(v.number()),
+  bysecond: v.optional(v.number()),
   skip: v.optional(v.picklist(['OMIT', 'BACKWARD', 'FORWARD']), 'OMIT'),
   // The key that a trailing semicolon produces.
   '': v.optional(v.undefined()),
@@ -86,20 +95,37 @@ function parseWeekday(code: string): RuleWeekday {
   };
 }
 
+/** BYHOUR, BYMINUTE and BYSECOND are supported only where they repeat the time of DTSTART. */
+function assertStartTime(parts: RuleParts, { minuteOfDay, second }: SourceTime): void {
+  const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
+  const minute = minuteOfDay % MINUTES_PER_HOUR;
+  const { byhour = hour, byminute = minute, bysecond = second } = parts;
+  if (byhour !== hour || byminute !== minute || bysecond !== second) {
+    throw new SkippedEventError(
+      'unsupportedRule',
+      `RRULE must keep the time of DTSTART, received ${byhour}:${byminute}:${bysecond}`,
+    );
+  }
+}
+
 function applyStartDefaults(rule: SourceRule, startDay: number): SourceRule {
-  if (rule.weekdays.length > 0 || rule.monthDays.length > 0) {
+  if (rule.weekdays.length > 0) {
     return rule;
   }
   const { month, day } = getDateFields(convertToIsoDate(startDay), rule.calendar, 0);
+  const monthDays = rule.monthDays.length > 0 ? rule.monthDays : [day];
   switch (rule.frequency) {
     case 'DAILY':
       return rule;
     case 'WEEKLY':
-      return { ...rule, weekdays: [{ weekday: getEpochWeekday(startDay), ordinal: 0 }] };
+      return rule.monthDays.length > 0
+        ? rule
+        : { ...rule, weekdays: [{ weekday: getEpochWeekday(startDay), ordinal: 0 }] };
     case 'MONTHLY':
-      return { ...rule, monthDays: [day] };
+      return { ...rule, monthDays };
     case 'YEARLY':
-      return { ...rule, monthDays: [day], months: rule.months.length > 0 ? rule.months : [month] };
+      // With BYMONTHDAY alone, ical.js also takes the month of DTSTART. Other libraries take all 12.
+      return { ...rule, monthDays, months: rule.months.length > 0 ? rule.months : [month] };
   }
 }
 
@@ -110,6 +136,7 @@ export function parseRule(value: unknown, start: SourceTime): SourceRule {
     throw new SkippedEventError('unsupportedRule', `RRULE: ${v.summarize(result.issues)}`);
   }
   const parts = result.output;
+  assertStartTime(parts, start);
   const rule = {
     frequency: parts.freq,
     calendar: parseRuleCalendar(parts.rscale),
