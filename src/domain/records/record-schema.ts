@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { createIntegerSchema } from '../math';
+
 export const MAX_TITLE_LENGTH = 80;
 
 /** The fields that events and tasks share. */
@@ -26,7 +28,10 @@ export const titleSchema = v.pipe(
   ),
 );
 
-const timestampSchema = v.pipe(v.number(), v.safeInteger());
+// The range of `Date`.
+const MAX_TIMESTAMP_MS = 8.64e15;
+
+const timestampSchema = createIntegerSchema(-MAX_TIMESTAMP_MS, MAX_TIMESTAMP_MS);
 
 export const RECORD_SCHEMA_ENTRIES = {
   id: v.pipe(v.string(), v.nonEmpty()),

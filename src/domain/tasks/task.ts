@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
+import { isSupportedDate } from '../calendar';
 import { type OrganizerRecord, RECORD_SCHEMA_ENTRIES } from '../records';
-import { isIsoDate, type IsoDate } from '../time';
+import type { IsoDate } from '../time';
 
 export interface Task extends OrganizerRecord {
   dueDate: IsoDate | null;
@@ -10,6 +11,11 @@ export interface Task extends OrganizerRecord {
 
 export const taskSchema: v.GenericSchema<unknown, Task> = v.object({
   ...RECORD_SCHEMA_ENTRIES,
-  dueDate: v.nullable(v.pipe(v.string(), v.check(isIsoDate, 'dueDate must be an existing day'))),
+  dueDate: v.nullable(
+    v.pipe(
+      v.string(),
+      v.check(isSupportedDate, 'dueDate must be a date that both calendars can show'),
+    ),
+  ),
   isDone: v.boolean(),
 });

@@ -81,6 +81,9 @@ it.each([
   ['an invalid khatma', (file) => (file.quran.khatma.readPageCount = 605)],
   ['an event without a title', (file) => (file.events.at(-1).title = ' ')],
   ['a task due on 30 February', (file) => (file.tasks[0].dueDate = '2027-02-30')],
+  ['a task due before the Hijri era', (file) => (file.tasks[0].dueDate = '0027-02-01')],
+  ['a creation time before the Hijri era', (file) => (file.createdAt = '0027-02-01T00:00:00Z')],
+  ['an update time outside the range of Date', (file) => (file.events[0].updatedAt = 9e15)],
   ['a repeated event id', (file) => file.events.push(file.events[0])],
 ])('refuses a file with %s as damaged', (_, editFile) => {
   expectProblem(buildEditedText(editFile), 'damagedBackup');

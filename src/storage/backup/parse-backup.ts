@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { isSupportedDate } from '../../domain/calendar';
 import { eventSchema } from '../../domain/events';
 import { MAX_EVENT_COUNT } from '../../domain/icalendar';
 import { type Job, mapWithProgress } from '../../domain/progress';
@@ -31,6 +32,7 @@ const sectionsSchema = v.object({
   createdAt: v.pipe(
     v.string(),
     v.isoTimestamp(),
+    v.check((text) => isSupportedDate(text.slice(0, 'YYYY-MM-DD'.length))),
     v.check((text) => !Number.isNaN(Date.parse(text))),
   ),
   ...v.entriesFromList(['settings', 'alerts', 'wallpaper', 'quran'], v.unknown()),
