@@ -102,6 +102,19 @@ describe('day list', () => {
     expect(screen.getByText('Day of Arafah')).toBeVisible();
   });
 
+  it('says that nothing is planned on a day with only an occasion', async () => {
+    await renderApp({ path: '/calendar?date=2027-02-10' });
+    expect(screen.getByText('Nothing planned for this day')).toBeVisible();
+  });
+
+  it('adds a task to a day that has an event', async () => {
+    await renderApp({ ...CALENDAR, path: '/calendar?date=2027-01-25' });
+    await pressButton('Add a task');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Buy dates');
+    await pressButton('Save');
+    expect(screen.getByRole('checkbox', { name: 'Buy dates' })).toBeVisible();
+  });
+
   it('shows an overdue task today', async () => {
     await renderApp(CALENDAR);
 

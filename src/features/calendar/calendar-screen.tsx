@@ -7,8 +7,8 @@ import { useOrganizer, usePhoneTimeZone } from '../../storage';
 import { GroupItem, Screen, ScreenList, SPACING } from '../../ui';
 import { AgendaRow } from './agenda-row';
 import { CalendarHeader } from './calendar-header';
+import { DayFooter } from './day-footer';
 import { DayHeading } from './day-heading';
-import { EmptyDay } from './empty-day';
 import { MonthCard } from './month-card';
 import { useAgenda } from './use-agenda';
 import { useSelectedDate } from './use-selected-date';
@@ -40,7 +40,7 @@ export function CalendarScreen(): ReactNode {
             <DayHeading date={date} today={today} onSelect={selectDate} />
           </View>
         }
-        ListEmptyComponent={status === 'ready' ? <EmptyDay date={date} /> : null}
+        ListFooterComponent={status === 'ready' ? <DayFooter date={date} items={items} /> : null}
       />
     </Screen>
   );
