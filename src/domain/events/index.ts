@@ -1,4 +1,5 @@
 export * from './conflicts';
+export * from './day-summary';
 export * from './draft-conversion';
 export * from './event';
 export * from './event-changes';

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { CALENDAR_SCENARIOS, WITH_ORGANIZER_DATA } from '../../../dev/scenarios/calendar';
 import { buildEvent, FAMILY_VISIT } from '../../../dev/scenarios/sample-events';
+import { renderWithEvents } from '../../../test/support/event-editor';
 import { renderApp } from '../../../test/support/render-app';
 
 it.each(['Quran circle', 'Renew passport'])('shows %s on Home', async (title) => {
@@ -10,15 +11,26 @@ it.each(['Quran circle', 'Renew passport'])('shows %s on Home', async (title) =>
   expect(screen.getByText(title)).toBeVisible();
 });
 
-it('replaces the ended events of a full day with their count', async () => {
-  const morningEvents = ['a', 'b', 'c', 'd', 'e'].map((id) => buildEvent({ id }));
+describe('a full day', () => {
+  function buildFiveEvents(overrides) {
+    return ['a', 'b', 'c', 'd', 'e'].map((id) => buildEvent({ id, ...overrides }));
+  }
 
-  await renderApp({
-    seedStores: ({ organizer }) =>
-      organizer.saveChanges({ events: [...morningEvents, FAMILY_VISIT] }),
+  it('replaces the ended events with their count', async () => {
+    await renderWithEvents('/', [...buildFiveEvents(), FAMILY_VISIT]);
+    expect(screen.getByTestId('today-agenda')).toHaveTextContent(/^Family visit.*5 more today$/);
   });
 
-  expect(screen.getByTestId('today-agenda')).toHaveTextContent(/^Family visit.*5 more today$/);
+  it('shows a coming event before further all-day events', async () => {
+    const allDayEvents = buildFiveEvents({ time: { kind: 'allDay', dayCount: 1 } });
+    await renderWithEvents('/', [...allDayEvents, FAMILY_VISIT]);
+    expect(screen.getByTestId('today-agenda')).toHaveTextContent(/Family visit.*2 more today$/);
+  });
+
+  it('shows the last events once all have ended', async () => {
+    await renderWithEvents('/', buildFiveEvents());
+    expect(screen.getByTestId('today-agenda')).toHaveTextContent(/^Dentist.*1 more today$/);
+  });
 });
 
 it('keeps the prayer times while the database cannot be opened', async () => {

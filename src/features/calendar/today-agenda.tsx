@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 
 import { useNow } from '../../components';
 import { OrganizerError } from '../../components/events';
-import { getWallInstant } from '../../domain/events';
+import { selectRelevantOccurrences } from '../../domain/events';
 import { getLocalDate } from '../../domain/time';
 import { useFormatter } from '../../i18n';
 import { useOrganizer, usePhoneTimeZone } from '../../storage';
@@ -17,7 +17,7 @@ import { useAgenda } from './use-agenda';
 const MAX_EVENT_COUNT = 4;
 const MAX_TASK_COUNT = 3;
 
-/** Today's events and tasks on Home. On a full day, the events that have ended give way first. */
+/** Today's events and tasks on Home. A full day shows some of them, and links to the rest. */
 export function TodayAgenda(): ReactNode {
   const { t } = useLingui();
   const { formatNumber } = useFormatter();
@@ -32,12 +32,10 @@ export function TodayAgenda(): ReactNode {
 
   const events = items.filter((item) => item.kind === 'event');
   const tasks = items.filter((item) => item.kind === 'task');
-  const relevantEvents =
-    events.length > MAX_EVENT_COUNT
-      ? events.filter(({ occurrence }) => getWallInstant(occurrence.endWallMinute, timeZone) > now)
-      : events;
+  const occurrences = events.map(({ occurrence }) => occurrence);
+  const shownOccurrences = selectRelevantOccurrences(occurrences, MAX_EVENT_COUNT, now, timeZone);
   const shownItems = [
-    ...relevantEvents.slice(0, MAX_EVENT_COUNT),
+    ...events.filter(({ occurrence }) => shownOccurrences.includes(occurrence)),
     ...tasks.slice(0, MAX_TASK_COUNT),
   ];
   const count = events.length + tasks.length - shownItems.length;
