@@ -30,6 +30,7 @@ export const CALENDAR_SCENARIOS: Scenarios = {
   },
   'calendar-ramadan': { ...CALENDAR, path: '/calendar?date=2027-03-01' },
   'calendar-empty-day': { path: '/calendar?date=2026-11-12' },
+  'calendar-occasion-only': { path: '/calendar?date=2027-02-10' },
   'calendar-month-picker': { ...CALENDAR, actions: [{ kind: 'press', testId: 'month-title' }] },
   'calendar-year-picker': {
     ...CALENDAR,
@@ -56,5 +57,12 @@ export const CALENDAR_SCENARIOS: Scenarios = {
     path: '/occasions',
     now: '2027-03-01T10:00:00+03:00',
     settings: { hasOccasionReminders: true },
+  },
+  'occasions-alerts-blocked': {
+    path: '/occasions',
+    settings: { hasOccasionReminders: true },
+    configureServices: ({ notifications }) => {
+      notifications.permission = 'blocked';
+    },
   },
 };

@@ -71,7 +71,9 @@ function DatesAndExplanation({
     <View style={styles.details}>
       <Text variant="caption" font="medium">
         {joinDetails([
-          formatDateRange(firstDate, lastDate, calendar),
+          formatDateRange(firstDate, lastDate, calendar, {
+            includesWeekday: firstDate === lastDate,
+          }),
           formatDateRange(firstDate, lastDate, getOtherCalendar(calendar)),
         ])}
       </Text>

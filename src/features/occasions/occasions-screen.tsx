@@ -16,6 +16,7 @@ import {
   SPACING,
   SwitchRow,
 } from '../../ui';
+import { DeliveryBanner } from '../alerts';
 import { FeaturedOccasion, OccasionDetails } from './occasion-details';
 import { useUpcomingOccasions } from './use-upcoming-occasions';
 
@@ -56,14 +57,17 @@ function ReminderSwitch(): ReactNode {
   const { settings } = useStores();
   const isOn = useSetting('hasOccasionReminders');
   return (
-    <RowGroup>
-      <SwitchRow
-        icon={BellIcon}
-        title={t`Remind me the evening before`}
-        isOn={isOn}
-        onChange={(hasOccasionReminders) => settings.updateState({ hasOccasionReminders })}
-      />
-    </RowGroup>
+    <>
+      <RowGroup>
+        <SwitchRow
+          icon={BellIcon}
+          title={t`Remind me the evening before`}
+          isOn={isOn}
+          onChange={(hasOccasionReminders) => settings.updateState({ hasOccasionReminders })}
+        />
+      </RowGroup>
+      {isOn && <DeliveryBanner />}
+    </>
   );
 }
 

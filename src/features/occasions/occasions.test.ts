@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { CALENDAR_SCENARIOS } from '../../../dev/scenarios/calendar';
 import { advanceTime, pressControl, renderApp } from '../../../test/support/render-app';
 
 function listReminders({ services }) {
@@ -24,6 +25,17 @@ it('gives an occasion’s dates in both calendars', async () => {
   await renderApp({ path: '/occasions' });
 
   expect(screen.getByText('1 – 29 Ramadan · 8 February – 8 March')).toBeVisible();
+});
+
+it('names the weekday of a one-day occasion', async () => {
+  await renderApp({ path: '/occasions' });
+  expect(screen.getByText('Tuesday, 1 Shawwal · 9 March')).toBeVisible();
+});
+
+it('warns that the reminders cannot arrive while notifications are blocked', async () => {
+  const runtime = await renderApp(CALENDAR_SCENARIOS['occasions-alerts-blocked']);
+  await advanceTime(runtime, 5000);
+  expect(screen.getByText('Alerts are blocked')).toBeVisible();
 });
 
 it('schedules no reminder by default', async () => {
