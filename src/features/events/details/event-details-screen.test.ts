@@ -86,6 +86,13 @@ describe.each([
   });
 });
 
+it('keeps an occurrence in its series when it is saved unchanged', async () => {
+  const path = '/events/family-visit/edit?date=2027-02-17&scope=occurrence';
+  const runtime = await renderWithEvents(path, [FAMILY_VISIT]);
+  await pressButton('Save');
+  expect(getStoredEvents(runtime)).toEqual([FAMILY_VISIT]);
+});
+
 describe('deleting a single event', () => {
   const openDentist = () => renderWithEvents('/events/dentist', [buildEvent()]);
 

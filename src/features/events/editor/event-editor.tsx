@@ -8,6 +8,7 @@ import type { Conflict, DraftError, EditTarget, EventDraft } from '../../../doma
 import {
   Banner,
   Button,
+  closeScreen,
   ContentColumn,
   Screen,
   ScreenHeader,
@@ -49,6 +50,11 @@ export function EventEditor({ initialDraft, target }: EventEditorProps): ReactNo
   }
 
   function submitForm(): void {
+    // Saving would detach the occurrence from its series.
+    if (target?.scope === 'occurrence' && !form.hasChanges) {
+      closeScreen();
+      return;
+    }
     const firstError = form.submitDraft();
     if (firstError) {
       scrollToError(firstError);
