@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getOtherCalendar, isYearAmbiguous } from '../../domain/calendar';
 import { getTaskGroup, type Task } from '../../domain/tasks';
 import type { IsoDate } from '../../domain/time';
 import { useFormatter } from '../../i18n';
@@ -19,11 +20,12 @@ interface TaskRowProps {
 
 export function TaskRow({ task, today, listDate }: TaskRowProps): ReactNode {
   const { t } = useLingui();
-  const { formatBothDates, joinDetails } = useFormatter();
+  const { formatDate, joinDetails } = useFormatter();
   const { saveTask } = useTaskActions();
   const calendar = useSetting('primaryCalendar');
   const { id, title, dueDate, isDone } = task;
   const isOverdue = getTaskGroup(task, today) === 'overdue';
+  const includesYear = dueDate !== null && isYearAmbiguous(dueDate, today);
   return (
     <View style={styles.row}>
       <Touchable
@@ -47,7 +49,8 @@ export function TaskRow({ task, today, listDate }: TaskRowProps): ReactNode {
           <Text variant="caption" color={isOverdue ? 'danger' : 'textSecondary'}>
             {joinDetails([
               ...(isOverdue && listDate ? [t`Overdue`] : []),
-              formatBothDates(dueDate, calendar),
+              formatDate(dueDate, calendar, { includesYear }),
+              formatDate(dueDate, getOtherCalendar(calendar), { includesYear }),
             ])}
           </Text>
         )}

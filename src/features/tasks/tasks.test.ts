@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildTask } from '../../../dev/scenarios/sample-tasks';
 import { TASK_SCENARIOS } from '../../../dev/scenarios/tasks';
 import { pressButton, pressControl, renderApp, restartApp } from '../../../test/support/render-app';
 
@@ -98,4 +99,13 @@ describe('a stored task', () => {
 
     expect(screen.getByText('Renew passport')).toBeVisible();
   });
+});
+
+it('shows the year of a distant due date', async () => {
+  const tasks = [buildTask('Pay zakat', { dueDate: '2028-01-28' })];
+  await renderApp({
+    path: '/tasks',
+    seedStores: ({ organizer }) => organizer.saveChanges({ tasks }),
+  });
+  expect(screen.getByText('1 Ramadan 1449 · 28 January 2028')).toBeVisible();
 });

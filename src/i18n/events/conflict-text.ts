@@ -1,8 +1,9 @@
 import type { I18n } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
 
-import { type CalendarSystem, getOtherCalendar } from '../../domain/calendar';
+import { type CalendarSystem, getOtherCalendar, isYearAmbiguous } from '../../domain/calendar';
 import { type Conflict, getOverlapStart, getWallDate } from '../../domain/events';
+import type { IsoDate } from '../../domain/time';
 import type { Formatter } from '../formatter';
 
 /** Returns "On 24 Sha’ban (1 February) and 12 more days". */
@@ -10,10 +11,11 @@ export function describeConflictDates(
   i18n: I18n,
   { formatDate, formatNumber }: Formatter,
   conflict: Conflict,
-  calendar: CalendarSystem,
+  { calendar, today }: { calendar: CalendarSystem; today: IsoDate },
 ): string {
   const date = getWallDate(getOverlapStart(conflict));
-  const firstDate = `${formatDate(date, calendar)} (${formatDate(date, getOtherCalendar(calendar))})`;
+  const options = { includesYear: isYearAmbiguous(date, today) };
+  const firstDate = `${formatDate(date, calendar, options)} (${formatDate(date, getOtherCalendar(calendar), options)})`;
   const dayCount = conflict.overlapCount - 1;
   if (dayCount === 0) {
     return i18n.t(msg`On ${firstDate}`);

@@ -36,7 +36,7 @@ describe('saving', () => {
     expect(screen.getByRole('alert', { name: /ends before it starts/ })).toBeVisible();
   });
 
-  it('says how often two series clash', async () => {
+  it('says how often two series conflict', async () => {
     const runtime = await openNewEvent({}, [QURAN_CIRCLE]);
     await pressControl('radio', 'Around a prayer');
     await selectOptions('Repeat', ['Daily']);
@@ -47,7 +47,18 @@ describe('saving', () => {
     expect(screen.getByText('On 10 Sha’ban (18 January) and 57 more days')).toBeVisible();
   });
 
-  it('counts the clashing events that the sheet has no room for', async () => {
+  it('names the year of a distant conflict', async () => {
+    const event = buildEvent({
+      start: { year: 2028, month: 1, day: 28 },
+      time: buildFixedTime('14:00', 30),
+    });
+    const runtime = await openNewEvent({}, [event]);
+    await selectOptions('Repeat', ['Daily']);
+    await saveEvent(runtime);
+    expect(screen.getByText('On 1 Ramadan 1449 (28 January 2028)')).toBeVisible();
+  });
+
+  it('counts the conflicting events that the sheet has no room for', async () => {
     const events = [...'abcdef'].map((id) => buildEvent({ id, time: buildFixedTime('14:00', 30) }));
     const runtime = await openNewEvent({}, events);
 

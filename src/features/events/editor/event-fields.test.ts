@@ -71,7 +71,7 @@ describe('the fields', () => {
 
     await pressControl('radio', 'Around a prayer');
     await selectOptions('Start', ['Maghrib', 'Before', '20 minutes']);
-    await pressButton('Decrease Duration');
+    await pressButton('Decrease the duration');
 
     expect((await saveEvent(runtime)).time).toEqual({
       kind: 'prayer',

@@ -1,10 +1,12 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
+import { useToday } from '../../../../components';
 import type { Conflict } from '../../../../domain/events';
 import { useFormatter } from '../../../../i18n';
 import { describeConflictDates, describeOccurrenceTime } from '../../../../i18n/events';
-import { useSetting } from '../../../../storage';
+import { usePhoneTimeZone, useSetting } from '../../../../storage';
 import { Row, RowGroup, Section } from '../../../../ui';
 
 const MAX_ROW_COUNT = 3;
@@ -13,12 +15,15 @@ export function ConflictList({ conflicts }: { conflicts: Conflict[] }): ReactNod
   const { i18n, t } = useLingui();
   const formatter = useFormatter();
   const calendar = useSetting('primaryCalendar');
+  const today = useToday(usePhoneTimeZone());
   const hiddenCount = conflicts.length - MAX_ROW_COUNT;
   const countText = formatter.formatNumber(hiddenCount);
   return (
     <Section
       title={t`Also overlaps`}
-      footnote={hiddenCount > 0 ? t`And ${countText} more` : undefined}
+      footnote={
+        hiddenCount > 0 ? t`${plural(hiddenCount, { other: `And ${countText} more` })}` : undefined
+      }
     >
       <RowGroup>
         {conflicts.slice(0, MAX_ROW_COUNT).map((conflict) => {
@@ -28,7 +33,7 @@ export function ConflictList({ conflicts }: { conflicts: Conflict[] }): ReactNod
             <Row
               key={otherOccurrence.event.id}
               title={otherOccurrence.event.title}
-              subtitle={`${time}\n${describeConflictDates(i18n, formatter, conflict, calendar)}`}
+              subtitle={`${time}\n${describeConflictDates(i18n, formatter, conflict, { calendar, today })}`}
             />
           );
         })}

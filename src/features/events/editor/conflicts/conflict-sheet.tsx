@@ -4,10 +4,11 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useToday } from '../../../../components';
 import type { Conflict } from '../../../../domain/events';
 import { useFormatter } from '../../../../i18n';
 import { describeConflictDates } from '../../../../i18n/events';
-import { useSetting } from '../../../../storage';
+import { usePhoneTimeZone, useSetting } from '../../../../storage';
 import {
   Button,
   createStylesHook,
@@ -31,6 +32,7 @@ export function ConflictSheet({ conflicts, onSave, ...sheet }: ConflictSheetProp
   const { i18n, t } = useLingui();
   const formatter = useFormatter();
   const calendar = useSetting('primaryCalendar');
+  const today = useToday(usePhoneTimeZone());
   const styles = useStyles();
   const [firstConflict, ...laterConflicts] = conflicts;
   if (firstConflict === undefined) {
@@ -51,7 +53,7 @@ export function ConflictSheet({ conflicts, onSave, ...sheet }: ConflictSheetProp
   const header = (
     <SheetHeader
       title={title}
-      subtitle={describeConflictDates(i18n, formatter, firstConflict, calendar)}
+      subtitle={describeConflictDates(i18n, formatter, firstConflict, { calendar, today })}
       emblem={
         <View style={styles.emblem}>
           <Icon glyph={WarningIcon} color="accent" weight="fill" />

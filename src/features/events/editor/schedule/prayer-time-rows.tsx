@@ -39,7 +39,7 @@ export function PrayerTimeRows({ form }: FormSectionProps): ReactNode {
       <Divider />
       <Row icon={HourglassIcon} title={t`Duration`} subtitle={timeRange}>
         <Stepper
-          label={t`Duration`}
+          label={t`the duration`}
           value={durationMinutes}
           valueText={formatMinutes(i18n, formatter, durationMinutes)}
           minimum={DURATION_STEP_MINUTES}
