@@ -7,6 +7,7 @@ import {
   getWallDate,
   getWallMinuteOfDay,
   type Occurrence,
+  type PrayerEventTime,
 } from '../../domain/events';
 import { type IsoDate, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/time';
 import type { Formatter } from '../formatter';
@@ -63,7 +64,17 @@ export function formatTimeRange(
   return `${sharesDayPeriod ? clockTime : formatMinuteOfDay(start)} – ${formatMinuteOfDay(end)}`;
 }
 
-function describeClockTimes(
+/** Returns "20 min after Asr", with the name that the prayer has on `date`. */
+export function describePrayerStart(
+  i18n: I18n,
+  formatter: Formatter,
+  { prayer, offsetMinutes }: PrayerEventTime,
+  date: IsoDate,
+): string {
+  return describePrayerOffset(i18n, formatter, i18n.t(getPrayerName(prayer, date)), offsetMinutes);
+}
+
+export function describeClockTimes(
   i18n: I18n,
   formatter: Formatter,
   occurrence: Occurrence,
@@ -104,9 +115,8 @@ export function describeOccurrenceTime(
   if (time.kind === 'fixed') {
     return clockTimes;
   }
-  const prayerName = i18n.t(getPrayerName(time.prayer, occurrence.date));
   return formatter.joinDetails([
-    describePrayerOffset(i18n, formatter, prayerName, time.offsetMinutes),
+    describePrayerStart(i18n, formatter, time, occurrence.date),
     clockTimes,
   ]);
 }

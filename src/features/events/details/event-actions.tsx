@@ -15,10 +15,15 @@ import { useSetting } from '../../../storage';
 import {
   Button,
   ContentColumn,
+  Icon,
+  ICON_SIZE,
   LinkRow,
+  Row,
   RowGroup,
+  type RowLabelProps,
   Sheet,
   SPACING,
+  Touchable,
   useBottomPadding,
   useSheetState,
 } from '../../../ui';
@@ -41,6 +46,7 @@ export function EventActions({
   const bottomPadding = useBottomPadding();
   const [sheet, openSheet] = useSheetState();
   const [pendingAction, setPendingAction] = useState<EventAction>('edit');
+  const ScopeRow = pendingAction === 'edit' ? LinkRow : DeletionRow;
 
   function performAction(action: EventAction, scope: EditScope): void {
     sheet.onClose();
@@ -82,14 +88,14 @@ export function EventActions({
         title={pendingAction === 'edit' ? t`Edit a repeating event` : t`Delete a repeating event`}
       >
         <RowGroup>
-          <LinkRow
+          <ScopeRow
             icon={CalendarBlankIcon}
             title={t`This occurrence`}
             subtitle={formatter.formatDate(date, calendar, { includesWeekday: true })}
             onPress={() => performAction(pendingAction, 'occurrence')}
             testID="scope-occurrence"
           />
-          <LinkRow
+          <ScopeRow
             icon={RepeatIcon}
             title={t`The whole series`}
             subtitle={describeRecurrence(i18n, formatter, event)}
@@ -98,6 +104,21 @@ export function EventActions({
         </RowGroup>
       </Sheet>
     </ContentColumn>
+  );
+}
+
+interface DeletionRowProps extends RowLabelProps {
+  onPress: () => void;
+  testID?: string;
+}
+
+/** It deletes at once, so it must not look like a link. */
+function DeletionRow({ onPress, testID, ...label }: DeletionRowProps): ReactNode {
+  const trashIcon = <Icon glyph={TrashIcon} color="danger" size={ICON_SIZE.small} />;
+  return (
+    <Touchable onPress={onPress} testID={testID}>
+      <Row {...label} iconColor="danger" accessory={trashIcon} />
+    </Touchable>
   );
 }
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEvent, FAMILY_VISIT } from '../../../../dev/scenarios/sample-events';
+import { buildEvent, FAMILY_VISIT, QURAN_CIRCLE } from '../../../../dev/scenarios/sample-events';
 import {
   enterTitle,
   getStoredEvents,
@@ -38,6 +38,14 @@ it('opens an event whose id has reserved URL characters', async () => {
 
   expect(screen.getByDisplayValue('Dentist')).toBeVisible();
 });
+
+it.each(['3:28 – 4:13 PM', '20 min after Asr'])(
+  'shows "%s" for a prayer-relative event',
+  async (text) => {
+    await renderWithEvents('/events/quran-circle', [QURAN_CIRCLE]);
+    expect(screen.getByText(text)).toBeVisible();
+  },
+);
 
 it('leads from a missing event to the calendar', async () => {
   await renderWithEvents('/events/unknown', []);

@@ -8,9 +8,9 @@ import { PRAYER_ICONS } from '../../../components';
 import { getOtherCalendar } from '../../../domain/calendar';
 import { getCoveredDates, type Occurrence } from '../../../domain/events';
 import { useFormatter } from '../../../i18n';
-import { describeOccurrenceTime } from '../../../i18n/events';
+import { describeClockTimes, describePrayerStart } from '../../../i18n/events';
 import { useSetting } from '../../../storage';
-import { BrandCard, Icon, SPACING, Text } from '../../../ui';
+import { BrandCard, Icon, type IconGlyph, SPACING, Text } from '../../../ui';
 
 /** The title, the dates in both calendars and the time. */
 export function OccurrenceCard({ occurrence }: { occurrence: Occurrence }): ReactNode {
@@ -24,34 +24,54 @@ export function OccurrenceCard({ occurrence }: { occurrence: Occurrence }): Reac
       <Text role="heading" variant="title">
         {title}
       </Text>
-      <View style={styles.row}>
-        <Icon glyph={CalendarDotsIcon} color="accent" />
-        <View style={styles.text}>
-          <Text variant="bodyLarge" font="medium">
-            {formatter.formatDateRange(firstDate, lastDate, calendar, {
-              includesWeekday: firstDate === lastDate,
-              includesYear: true,
-            })}
-          </Text>
-          <Text variant="label" font="regular" color="textSecondary">
-            {formatter.formatDateRange(firstDate, lastDate, getOtherCalendar(calendar), {
-              includesYear: true,
-            })}
-          </Text>
-        </View>
-      </View>
-      <View style={styles.row}>
-        <Icon
-          glyph={time.kind === 'prayer' ? PRAYER_ICONS[time.prayer] : ClockIcon}
-          color="accent"
-        />
-        <Text variant="bodyLarge" font="medium" style={styles.text}>
-          {time.kind === 'allDay'
+      <DetailRow
+        icon={CalendarDotsIcon}
+        title={formatter.formatDateRange(firstDate, lastDate, calendar, {
+          includesWeekday: firstDate === lastDate,
+          includesYear: true,
+        })}
+        subtitle={formatter.formatDateRange(firstDate, lastDate, getOtherCalendar(calendar), {
+          includesYear: true,
+        })}
+      />
+      <DetailRow
+        icon={time.kind === 'prayer' ? PRAYER_ICONS[time.prayer] : ClockIcon}
+        title={
+          time.kind === 'allDay'
             ? t`All day`
-            : describeOccurrenceTime(i18n, formatter, occurrence, { calendar })}
-        </Text>
-      </View>
+            : describeClockTimes(i18n, formatter, occurrence, { calendar })
+        }
+        subtitle={
+          time.kind === 'prayer'
+            ? describePrayerStart(i18n, formatter, time, occurrence.date)
+            : null
+        }
+      />
     </BrandCard>
+  );
+}
+
+interface DetailRowProps {
+  icon: IconGlyph;
+  title: string;
+  subtitle: string | null;
+}
+
+function DetailRow({ icon, title, subtitle }: DetailRowProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Icon glyph={icon} color="accent" />
+      <View style={styles.text}>
+        <Text variant="bodyLarge" font="medium">
+          {title}
+        </Text>
+        {subtitle !== null && (
+          <Text variant="label" font="regular" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </View>
   );
 }
 

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { createStylesHook, RADIUS, SIZE, SPACING, Text, Touchable } from '../../../ui';
 
 const CELL_INSET = 2;
+// Just below 100, so that rounding never wraps a row's last cell.
+const ROW_PERCENT = 99.9;
 
 interface OptionGridProps<Value> {
   title: string;
@@ -45,7 +47,7 @@ export function OptionGrid<Value extends string | number>({
               aria-label={option.label}
               hasHaptic
               onPress={() => onSelect(option.value)}
-              style={[styles.target, { minWidth: `${99 / columnCount}%` }]}
+              style={[styles.target, { minWidth: `${ROW_PERCENT / columnCount}%` }]}
               testID={`${testID}-${option.value}`}
             >
               <View style={[styles.cell, isSelected && styles.selectedCell]}>
