@@ -1,13 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { type CalendarSystem, getDateFields, resolveDateFields } from '../../domain/calendar';
 import { clampNumber, createRange } from '../../domain/math';
 import { type IsoDate, MONTHS_PER_YEAR } from '../../domain/time';
 import { useFormatter } from '../../i18n';
 import { useSetting } from '../../storage';
-import { Chip, SPACING } from '../../ui';
+import { OptionGrid } from './option-grid';
 import { PickerHeader } from './picker-header';
 
 const YEARS_PER_PAGE = 12;
@@ -33,22 +33,17 @@ export function MonthPicker({ date, calendar, onSelect }: MonthPickerProps): Rea
   const [isChoosingYear, setIsChoosingYear] = useState(false);
   const firstYear = year - (year % YEARS_PER_PAGE);
 
-  const yearOptions = createRange(YEARS_PER_PAGE).map((index) => ({
-    title: formatNumber(firstYear + index),
-    isSelected: firstYear + index === selectedFields.year,
-    onPress: (): void => {
-      setYear(firstYear + index);
-      setIsChoosingYear(false);
-    },
-  }));
-  const monthOptions = createRange(MONTHS_PER_YEAR).map((index) => {
-    const fields = { year, month: index + 1, day: selectedFields.day };
-    return {
-      title: getMonthName(fields.month, calendar),
-      isSelected: year === selectedFields.year && fields.month === selectedFields.month,
-      onPress: (): void => onSelect(resolveDateFields(fields, calendar, hijriAdjustmentDays)),
-    };
-  });
+  const years = createRange(YEARS_PER_PAGE).map((index) => firstYear + index);
+  const months = createRange(MONTHS_PER_YEAR).map((index) => index + 1);
+
+  function selectYear(selectedYear: number): void {
+    setYear(selectedYear);
+    setIsChoosingYear(false);
+  }
+
+  function selectMonth(month: number): void {
+    onSelect(resolveDateFields({ ...selectedFields, year, month }, calendar, hijriAdjustmentDays));
+  }
 
   function stepYear(step: number): void {
     setYear(
@@ -69,18 +64,27 @@ export function MonthPicker({ date, calendar, onSelect }: MonthPickerProps): Rea
         onStep={stepYear}
         onPressTitle={() => setIsChoosingYear(!isChoosingYear)}
       />
-      <View style={styles.options}>
-        {(isChoosingYear ? yearOptions : monthOptions).map((option) => (
-          <View key={option.title} style={styles.option}>
-            <Chip {...option} role="radio" />
-          </View>
-        ))}
-      </View>
+      {isChoosingYear ? (
+        <OptionGrid
+          title={t`Year`}
+          isTitleHidden
+          options={years.map((value) => ({ value, title: formatNumber(value) }))}
+          columnCount={2}
+          selectedValues={[selectedFields.year]}
+          onSelect={selectYear}
+          testID="year"
+        />
+      ) : (
+        <OptionGrid
+          title={t`Month`}
+          isTitleHidden
+          options={months.map((value) => ({ value, title: getMonthName(value, calendar) }))}
+          columnCount={2}
+          selectedValues={year === selectedFields.year ? [selectedFields.month] : []}
+          onSelect={selectMonth}
+          testID="month"
+        />
+      )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap' },
-  option: { flexGrow: 1, minWidth: '50%', paddingHorizontal: SPACING.xs },
-});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook, RADIUS, SIZE, SPACING, Text, Touchable } from '../../../ui';
+import { createStylesHook, RADIUS, SIZE, SPACING, Text, Touchable } from '../../ui';
 
 const CELL_INSET = 2;
 // Just below 100, so that rounding never wraps a row's last cell.
@@ -9,6 +9,8 @@ const ROW_PERCENT = 99.9;
 
 interface OptionGridProps<Value> {
   title: string;
+  /** Gives the title to screen readers only. */
+  isTitleHidden?: boolean;
   /** `label` is for screen readers. Absent: the option's title. */
   options: { value: Value; title: string; label?: string }[];
   /** The most cells in a row. Large text gives fewer. */
@@ -23,6 +25,7 @@ interface OptionGridProps<Value> {
 /** Short options that are all visible and one press away. */
 export function OptionGrid<Value extends string | number>({
   title,
+  isTitleHidden = false,
   options,
   columnCount,
   selectedValues,
@@ -33,9 +36,11 @@ export function OptionGrid<Value extends string | number>({
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <Text variant="caption" font="semibold" color="textSecondary">
-        {title}
-      </Text>
+      {!isTitleHidden && (
+        <Text variant="caption" font="semibold" color="textSecondary">
+          {title}
+        </Text>
+      )}
       <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={title} style={styles.grid}>
         {options.map((option) => {
           const isSelected = selectedValues.includes(option.value);
