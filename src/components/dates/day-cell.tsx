@@ -76,6 +76,7 @@ export const DayCell = memo(function DayCell({
         font={otherDay === 1 ? 'semibold' : 'regular'}
         color={isSelected ? 'onPrimary' : 'textSecondary'}
         isCentered
+        maxFontSizeMultiplier={otherDay === 1 ? 1 : MAX_FONT_SCALE}
         numberOfLines={1}
         style={styles.otherDay}
       >

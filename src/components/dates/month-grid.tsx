@@ -15,6 +15,9 @@ import { useToday } from '../use-now';
 import { DayCell } from './day-cell';
 import { useFirstWeekday } from './use-first-weekday';
 
+// The longest Arabic weekday name then just fits a column of the narrowest screen.
+const MAX_WEEKDAY_FONT_SCALE = 1.1;
+
 interface MonthGridProps {
   /** Any date of the month to show. */
   monthDate: IsoDate;
@@ -94,6 +97,7 @@ function WeekdayHeader(): ReactNode {
           font="semibold"
           color={weekday === FRIDAY ? 'primary' : 'textSecondary'}
           isCentered
+          maxFontSizeMultiplier={MAX_WEEKDAY_FONT_SCALE}
           numberOfLines={1}
           style={styles.column}
         >

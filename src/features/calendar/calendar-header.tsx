@@ -4,7 +4,7 @@ import { ArrowsDownUpIcon } from 'phosphor-react-native/src/icons/ArrowsDownUp';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MonthPicker } from '../../components';
@@ -26,6 +26,9 @@ import {
 
 // A title with more characters per point of screen width would wrap in the large type.
 const MAX_TITLE_CHARACTERS_PER_POINT = 0.036;
+
+// The header does not scroll, so it must leave room for the month.
+const MAX_FONT_SCALE = 1.2;
 
 interface CalendarHeaderProps {
   date: IsoDate;
@@ -69,7 +72,9 @@ function MonthButton({ date, onSelect }: CalendarHeaderProps): ReactNode {
     useSetting('prayer').hijriAdjustmentDays,
   );
   const title = formatMonth(date, calendar);
-  const isTitleLong = title.length > MAX_TITLE_CHARACTERS_PER_POINT * useSafeAreaFrame().width;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const isTitleLong =
+    title.length * fontScale > MAX_TITLE_CHARACTERS_PER_POINT * useSafeAreaFrame().width;
 
   function selectMonth(dateInMonth: IsoDate): void {
     onSelect(dateInMonth);
@@ -85,12 +90,17 @@ function MonthButton({ date, onSelect }: CalendarHeaderProps): ReactNode {
         testID="month-title"
       >
         <View style={styles.titleRow}>
-          <Text role="heading" variant={isTitleLong ? 'headline' : 'title'} style={styles.title}>
+          <Text
+            role="heading"
+            variant={isTitleLong ? 'headline' : 'title'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           <Icon glyph={CaretDownIcon} color="textSecondary" size={ICON_SIZE.small} />
         </View>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatDateRange(firstDate, lastDate, getOtherCalendar(calendar), { includesYear: true })}
         </Text>
       </Touchable>

@@ -2,13 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getOtherCalendar } from '../../domain/calendar';
 import type { IsoDate } from '../../domain/time';
 import { useFormatter } from '../../i18n';
 import { useSetting } from '../../storage';
 import { Button, IconButton, SPACING, Text } from '../../ui';
+
+// At the default text size. With less room, the buttons move below the dates.
+const MIN_DATES_WIDTH = 112;
 
 interface DayHeadingProps {
   date: IsoDate;
@@ -20,9 +23,10 @@ export function DayHeading({ date, today, onSelect }: DayHeadingProps): ReactNod
   const { t } = useLingui();
   const { formatDate } = useFormatter();
   const calendar = useSetting('primaryCalendar');
+  const minWidth = MIN_DATES_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.heading}>
-      <View accessible role="heading" style={styles.dates}>
+      <View accessible role="heading" style={[styles.dates, { flexBasis: minWidth }]}>
         <Text font="semibold">{formatDate(date, calendar, { includesWeekday: true })}</Text>
         <Text variant="caption" color="textSecondary">
           {formatDate(date, getOtherCalendar(calendar), { includesYear: true })}
@@ -42,6 +46,6 @@ export function DayHeading({ date, today, onSelect }: DayHeadingProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  dates: { flex: 1, paddingStart: SPACING.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  dates: { flexGrow: 1, flexShrink: 1, paddingStart: SPACING.xs },
 });

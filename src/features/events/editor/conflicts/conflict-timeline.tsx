@@ -19,6 +19,8 @@ const HOUR_HEIGHT = 56;
 const MAX_HOUR_COUNT = 3;
 const LABEL_WIDTH = 60;
 const LABEL_HEIGHT = 20;
+// Larger text would break inside a word, since a block is a third of the screen.
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 /** Returns the whole hours to draw: from at most an hour before the overlap's hour. */
 function getHourRange(conflict: Conflict): { firstWallMinute: number; hourCount: number } {
@@ -107,7 +109,13 @@ function OccurrenceBlock({ occurrence, tone, placement }: OccurrenceBlockProps):
   const toneStyle = { borderColor: colors[tone], backgroundColor: colors[`${tone}Container`] };
   return (
     <View accessible style={[styles.block, toneStyle, placement]}>
-      <Text variant="caption" font="semibold" color={tone} numberOfLines={2}>
+      <Text
+        variant="caption"
+        font="semibold"
+        color={tone}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        numberOfLines={2}
+      >
         {occurrence.event.title}
       </Text>
       <Text variant="micro" color={tone}>
