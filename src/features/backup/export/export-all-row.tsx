@@ -14,13 +14,13 @@ export function ExportAllRow(): ReactNode {
   const today = useToday(usePhoneTimeZone());
   const title = t`Export all events`;
   if (events.length === 0) {
+    const reasons = {
+      loading: t`Loading…`,
+      failed: t`Couldn’t be opened`,
+      ready: t`No events to export`,
+    };
     return (
-      <Row
-        icon={ExportIcon}
-        iconColor="textSecondary"
-        title={title}
-        subtitle={status === 'ready' ? t`No events to export` : undefined}
-      />
+      <Row icon={ExportIcon} iconColor="textSecondary" title={title} subtitle={reasons[status]} />
     );
   }
   return (

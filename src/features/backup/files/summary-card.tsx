@@ -50,5 +50,11 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
   text: { gap: SPACING.xs },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  count: { minWidth: '30%', flexGrow: 1, padding: SPACING.sm, borderRadius: RADIUS.control },
+  count: {
+    minWidth: '29%',
+    flexGrow: 1,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
 });
