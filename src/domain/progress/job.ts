@@ -4,14 +4,14 @@ export type Job<Result> = Generator<number, Result, undefined>;
 /** Maps `items`, and yields a progress from `firstProgress` to `lastProgress` before each one. */
 export function* mapWithProgress<Item, Result>(
   items: readonly Item[],
-  mapItem: (item: Item) => Result,
+  mapItem: (item: Item, index: number) => Result,
   firstProgress = 0,
   lastProgress = 1,
 ): Job<Result[]> {
   const results: Result[] = [];
   for (const item of items) {
     yield firstProgress + ((lastProgress - firstProgress) * results.length) / items.length;
-    results.push(mapItem(item));
+    results.push(mapItem(item, results.length));
   }
   return results;
 }
