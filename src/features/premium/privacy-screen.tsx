@@ -32,7 +32,7 @@ export function PrivacyScreen(): ReactNode {
       <Clause
         icon={ReceiptIcon}
         title={t`Purchases`}
-        text={t`You pay through your ${storeName} account, so we never see your card. If you buy Premium, the app sends the store’s receipt to our server each time you open it. The server confirms it with the store and keeps no copy.`}
+        text={t`You pay through your ${storeName} account, so we never see your card. If you buy Premium, the app sends the store’s receipt to our server each time you open it, and about once a week if it refreshes a Premium wallpaper. The server confirms it with the store and keeps no copy.`}
       />
       <Clause
         icon={GlobeIcon}

@@ -7,15 +7,15 @@ import { findImageChanges, type PlannedImage } from '../../domain/wallpaper';
 import type { RuntimeContext } from '../runtime-context';
 import { planImages } from './plan-images';
 
+/** Also drops the digest of each file that has gone missing. */
 function deleteImages({ services, stores }: RuntimeContext, names: string[]): void {
-  if (names.length === 0) {
-    return;
-  }
   names.forEach((name) => services.lockScreen.deleteImage(name));
+  const storedNames = services.lockScreen.listImageNames();
   const entries = Object.entries(stores.wallpaperImages.getState().digests);
-  stores.wallpaperImages.updateState({
-    digests: Object.fromEntries(entries.filter(([name]) => !names.includes(name))),
-  });
+  const storedEntries = entries.filter(([name]) => storedNames.includes(name));
+  if (storedEntries.length < entries.length) {
+    stores.wallpaperImages.updateState({ digests: Object.fromEntries(storedEntries) });
+  }
 }
 
 async function storeImage(
@@ -31,20 +31,20 @@ async function storeImage(
   }
 }
 
-/** Sets Android's lock screen once per content. `image` is undefined while the refresh is off. */
-async function applyImage(
+/** Sets Android's lock screen once per stored content. `name` is undefined while the refresh is off. */
+async function applyStoredImage(
   { services, stores }: RuntimeContext,
-  image: PlannedImage | undefined,
+  name: string | undefined,
 ): Promise<void> {
-  const appliedDigest = image?.digest.content ?? null;
-  const isApplied = appliedDigest === stores.wallpaperImages.getState().appliedDigest;
-  if (services.device.platform !== 'android' || isApplied) {
+  const { appliedDigest, digests } = stores.wallpaperImages.getState();
+  const storedDigest = name === undefined ? null : (digests[name]?.content ?? null);
+  if (services.device.platform !== 'android' || storedDigest === appliedDigest) {
     return;
   }
-  if (image) {
-    await services.lockScreen.applyStoredImage(image.name);
+  if (name !== undefined && storedDigest !== null) {
+    await services.lockScreen.applyStoredImage(name);
   }
-  stores.wallpaperImages.updateState({ appliedDigest });
+  stores.wallpaperImages.updateState({ appliedDigest: storedDigest });
 }
 
 /**
@@ -69,11 +69,15 @@ export async function updateImages(
     );
     deleteImages(context, namesToDelete);
     const [nextImage, ...remainingImages] = imagesToRender;
-    if (nextImage) {
-      fonts ??= await loadWallpaperFonts(services.fontFiles);
-      await storeImage(context, nextImage, fonts);
+    try {
+      if (nextImage) {
+        fonts ??= await loadWallpaperFonts(services.fontFiles);
+        await storeImage(context, nextImage, fonts);
+      }
+    } finally {
+      // A failure to store a later date must not leave yesterday's times on the lock screen.
+      await applyStoredImage(context, plannedImages[0]?.name);
     }
-    await applyImage(context, plannedImages[0]);
     remainingCount = remainingImages.length;
   } while (remainingCount > 0);
 }

@@ -230,6 +230,50 @@ describe('a premium background', () => {
 
     expect(services.lockScreen.writtenNames).toHaveLength(15);
   });
+
+  describe('in the background task', () => {
+    async function leaveAppUntil(date, wallpaperConfig) {
+      const runtime = await completeRefresh({
+        config: wallpaperConfig,
+        configureServices: grantPremium,
+      });
+      await setAppState('background');
+      await waitForRefresh();
+      runtime.services.clock.fixedInstant = new Date(`${date}T15:00:00+03:00`);
+      return runtime;
+    }
+
+    it('is kept after the offline grace period', async () => {
+      const { services, refreshInBackground } = await leaveAppUntil('2027-01-26', config);
+
+      await refreshInBackground();
+
+      expect(services.lockScreen.writtenNames).not.toContain('2027-01-26');
+    });
+
+    it.each([
+      [1, 'on the last day of the grace period', '2027-01-24', config],
+      [0, 'earlier in the grace period', '2027-01-23', config],
+      [0, 'while the refresh is off', '2027-01-24', { ...config, isDailyRefreshOn: false }],
+      [0, 'while a free one is selected', '2027-01-24', { backgroundId: 'dawn' }],
+    ])('causes %d entitlement check %s', async (expectedCount, _case, date, wallpaperConfig) => {
+      const { services, refreshInBackground } = await leaveAppUntil(date, wallpaperConfig);
+      const getEntitlement = jest.spyOn(services.billing, 'getEntitlement');
+
+      await refreshInBackground();
+
+      expect(getEntitlement).toHaveBeenCalledTimes(expectedCount);
+    });
+
+    it('does not block the refresh if the store never answers', async () => {
+      const { services, refreshInBackground } = await leaveAppUntil('2027-01-24', config);
+      services.billing.getEntitlement = () => new Promise(() => undefined);
+
+      await Promise.all([refreshInBackground(), waitForRefresh()]);
+
+      expect(services.lockScreen.writtenNames).toContain('2027-02-06');
+    });
+  });
 });
 
 describe('failures', () => {
@@ -287,6 +331,19 @@ describe('lock screen', () => {
     const { services, refreshInBackground } = await completeRefresh(ANDROID);
     await setAppState('background');
 
+    services.clock.fixedInstant = TOMORROW_INSTANT;
+    await refreshInBackground();
+
+    expect(services.lockScreen.appliedImages.at(-1)).toBe(
+      services.lockScreen.images.get('2027-01-19'),
+    );
+  });
+
+  it('gets the new date’s stored image also if the disk is full', async () => {
+    const { services, refreshInBackground } = await completeRefresh(ANDROID);
+    await setAppState('background');
+
+    services.lockScreen.isDiskFull = true;
     services.clock.fixedInstant = TOMORROW_INSTANT;
     await refreshInBackground();
 

@@ -1,6 +1,7 @@
 import { type Refresher, serializeTask } from '../refresher';
 import type { RuntimeContext } from '../runtime-context';
 import { createIdleDetector } from './idle-detector';
+import { renewEntitlement } from './renew-entitlement';
 import { updateImages } from './update-images';
 
 /** Keeps the stored images, and Android's lock screen, in step with the stores. */
@@ -54,7 +55,8 @@ export function startWallpaperRefresh(context: RuntimeContext): Refresher {
   ];
 
   return {
-    refresh: () => {
+    refresh: async () => {
+      await renewEntitlement(context);
       isInBackground = !stores.device.getState().isForeground;
       return refreshImages();
     },
