@@ -44,7 +44,7 @@ export const SAMPLE_BROADCASTERS: Broadcaster[] = [
     arabicSatellite: 'عربسات بدر 26° شرقًا',
     frequency: '11919 H 27500',
     note: 'Rights to 2030-31.',
-    arabicNote: 'الحقوق حتى موسم 2030-31.',
+    arabicNote: 'الحقوق حتى موسم 2030-2031',
   },
   {
     ...NO_DETAILS,

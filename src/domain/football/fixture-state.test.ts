@@ -1,5 +1,5 @@
 import { buildFixture, FINISHED, LIVE } from '../../../test/support/football';
-import { getFixtureState, isInProgress } from './fixture-state';
+import { getDisplayState, getFixtureState, isInProgress } from './fixture-state';
 
 const KICKOFF = '2027-01-18T18:00:00+03:00';
 
@@ -24,4 +24,17 @@ describe.each([
   it(`has isInProgress ${expectedProgress}`, () => {
     expect(isInProgress(fixture, now)).toBe(expectedProgress);
   });
+});
+
+it.each([
+  [LIVE, '18:25', 'live'],
+  [LIVE, '18:26', 'outdated'],
+  [LIVE, '21:00', 'awaitingResult'],
+  [FINISHED, '21:00', 'finished'],
+])('displays a fixture with %j, downloaded at 18:20, at %s as %s', (fields, time, expected) => {
+  const fixture = buildFixture({ kickoff: KICKOFF, ...fields });
+  const updatedAtMs = Date.parse('2027-01-18T18:20:00+03:00');
+  const now = new Date(`2027-01-18T${time}:00+03:00`);
+
+  expect(getDisplayState(fixture, updatedAtMs, now)).toBe(expected);
 });

@@ -2,7 +2,7 @@ import { RIYADH } from '../../../dev/scenarios/locations';
 import { getDefaultPrayerSettings } from '../prayer';
 import { listPrayersDuringMatch } from './match-prayers';
 
-// Riyadh on 2027-01-18: Fajr 5:17, sunrise 6:40, Maghrib 17:28, Isha 18:58.
+// Riyadh on 2027-01-18: Fajr 5:18, sunrise 6:40, Maghrib 17:28, Isha 18:58.
 it.each([
   ['15:20', []],
   ['16:00', ['maghrib']],

@@ -91,7 +91,8 @@ const useStyles = createStylesHook((colors) => ({
   reception: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACING.sm,
+    rowGap: SPACING.sm,
+    columnGap: SPACING.xl,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,

@@ -32,7 +32,7 @@ interface FeedHeaderProps {
 export function FeedHeader({ snapshot, refresh, children }: FeedHeaderProps): ReactNode {
   const { t } = useLingui();
   const updatedText = useUpdatedText(new Date(snapshot.updatedAtMs));
-  const { status, requestRefresh } = refresh;
+  const { status, isRefreshing, requestRefresh } = refresh;
   const hasFailed = status !== 'loading' && status !== 'loaded';
   const failureMessages = {
     offline: t`You’re offline.`,
@@ -45,7 +45,7 @@ export function FeedHeader({ snapshot, refresh, children }: FeedHeaderProps): Re
         <Banner
           icon={FAILURE_ICONS[status]}
           message={`${failureMessages[status]}\n${updatedText}`}
-          actions={[{ label: t`Retry`, onPress: requestRefresh }]}
+          actions={[{ label: isRefreshing ? t`Retrying…` : t`Retry`, onPress: requestRefresh }]}
         />
       )}
       <View style={styles.line}>

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { FOOTBALL_SCENARIOS } from '../../../dev/scenarios/football';
 import { buildFeedScenario, buildFixture, LIVE } from '../../../test/support/football';
 import { advanceTime, pressButton, renderApp, restartApp } from '../../../test/support/render-app';
 import { returnToForeground, setAppState } from '../../../test/support/runtime';
@@ -52,6 +53,23 @@ it('loads the fixtures on Retry', async () => {
   expect(screen.getByTestId('fixture-derby')).toBeVisible();
 });
 
+it('reports a Retry that is still offline', async () => {
+  await renderApp(buildFeedScenario({ status: 'offline' }));
+
+  await pressButton('Retry');
+
+  expect(screen.getByText(/^Still no connection/)).toBeOnTheScreen();
+});
+
+it('shows in the banner that a Retry is in progress', async () => {
+  const { services } = await renderApp(FOOTBALL_SCENARIOS['football-match-offline']);
+  services.feed.status = 'pending';
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('button', { name: 'Retrying…' })).toBeVisible();
+});
+
 it('reports a pull to refresh that fails', async () => {
   const { services } = await renderApp(buildFeedScenario());
   services.feed.status = 'unavailable';
@@ -68,6 +86,14 @@ it('shows a goal of a live match after a minute', async () => {
   await advanceTime(runtime, MINUTE_MS);
 
   expect(screen.getByRole('button', { name: 'Al-Hilal 1, Al-Nassr 1, Live' })).toBeVisible();
+});
+
+it('does not call a score live after hours offline', async () => {
+  await renderApp(FOOTBALL_SCENARIOS['football-offline']);
+
+  expect(
+    screen.getByRole('button', { name: /^Al-Hilal 2, Al-Nassr 1, Not updated/ }),
+  ).toBeVisible();
 });
 
 it('starts to poll when a kickoff passes', async () => {

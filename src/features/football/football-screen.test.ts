@@ -53,7 +53,7 @@ it.each([
   ['09:00', {}, 'Al-Hilal versus Al-Nassr, 9:00 AM, Awaiting result'],
   ['09:00', LIVE, 'Al-Hilal versus Al-Nassr, 9:00 AM, Awaiting result'],
   ['18:00', { status: 'postponed' }, 'Al-Hilal versus Al-Nassr, 6:00 PM, Postponed'],
-  ['18:00', {}, 'Al-Hilal versus Al-Nassr, 6:00 PM, Isha at 6:58 PM'],
+  ['18:00', {}, 'Al-Hilal versus Al-Nassr, 6:00 PM, Isha at 6:58'],
 ])('describes at 13:42 a %s fixture with %j', async (time, fields, name) => {
   await renderFixtures([buildFixture({ kickoff: `2027-01-18T${time}:00+03:00`, ...fields })]);
 

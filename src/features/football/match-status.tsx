@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PRAYER_ICONS } from '../../components';
-import type { FixtureState } from '../../domain/football';
+import type { DisplayState } from '../../domain/football';
 import { useFormatter } from '../../i18n';
 import {
   type ColorName,
@@ -18,11 +18,12 @@ import {
 import type { FixtureSummary } from './use-fixture-summary';
 
 const LIVE_DOT_SIZE = 7;
-// In a narrower window, "Maghrib at 5:29 PM" fits between the clubs only without its icon.
+// In a narrower window, "Maghrib at 5:29" stays clear of the clubs' names only without its icon.
 const MIN_WIDTH_FOR_NOTE_ICON = 360;
 
-const BADGE_COLORS: Partial<Record<FixtureState, Record<'background' | 'content', ColorName>>> = {
+const BADGE_COLORS: Partial<Record<DisplayState, Record<'background' | 'content', ColorName>>> = {
   live: { background: 'dangerContainer', content: 'danger' },
+  outdated: { background: 'surfaceMuted', content: 'textSecondary' },
   awaitingResult: { background: 'surfaceMuted', content: 'textSecondary' },
   postponed: { background: 'accentContainer', content: 'accent' },
 };
@@ -66,7 +67,7 @@ export function MatchStatus({ summary, kickoffVariant, children }: MatchStatusPr
   );
 }
 
-function StateBadge({ state, name }: { state: FixtureState; name: string }): ReactNode {
+function StateBadge({ state, name }: { state: DisplayState; name: string }): ReactNode {
   const { colors } = useTheme();
   const badge = BADGE_COLORS[state];
   return (

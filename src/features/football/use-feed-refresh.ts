@@ -1,3 +1,5 @@
+import { useLingui } from '@lingui/react/macro';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { getSeason } from '../../../contract/season';
@@ -14,6 +16,7 @@ import {
   usePhoneTimeZone,
   useStores,
 } from '../../storage';
+import { useShowToast } from '../../ui';
 
 export interface FeedRefresh {
   /** The outcome of the latest refresh; `loading` until the screen's first one ends. */
@@ -23,7 +26,14 @@ export interface FeedRefresh {
   requestRefresh: () => void;
 }
 
-function useRefreshCache(fixtureId: string | undefined): () => Promise<FeedRefreshStatus> {
+type CacheRefresher = () => Promise<FeedRefreshStatus>;
+
+interface RunningRefresh {
+  refreshCache: CacheRefresher;
+  result: Promise<FeedRefreshStatus>;
+}
+
+function useRefreshCache(fixtureId: string | undefined): CacheRefresher {
   const { clock, feed } = useServices();
   const cache = useStores().getFootballCache();
   const season = getSeason(useToday(usePhoneTimeZone()));
@@ -45,6 +55,8 @@ function useRefreshCache(fixtureId: string | undefined): () => Promise<FeedRefre
  * each minute while a match is in progress.
  */
 export function useFeedRefresh(fixtureId?: string): FeedRefresh {
+  const { t } = useLingui();
+  const showToast = useShowToast();
   const refreshCache = useRefreshCache(fixtureId);
   const isVisible = useIsScreenVisible();
   const now = useNow();
@@ -53,24 +65,25 @@ export function useFeedRefresh(fixtureId?: string): FeedRefresh {
   );
   const [status, setStatus] = useState<FeedRefresh['status']>('loading');
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const runningRefreshRef = useRef<typeof refreshCache | null>(null);
+  const runningRefreshRef = useRef<RunningRefresh | null>(null);
 
   const startRefresh = useCallback(() => {
     // The same requests are not sent twice at once, so their responses cannot arrive out of order.
-    if (runningRefreshRef.current === refreshCache) {
-      return;
+    if (runningRefreshRef.current?.refreshCache === refreshCache) {
+      return runningRefreshRef.current.result;
     }
-    runningRefreshRef.current = refreshCache;
-    void refreshCache().then((newStatus) => {
+    const result = refreshCache().then((newStatus) => {
       runningRefreshRef.current = null;
       setStatus(newStatus);
-      setIsRefreshing(false);
+      return newStatus;
     });
+    runningRefreshRef.current = { refreshCache, result };
+    return result;
   }, [refreshCache]);
 
   useEffect(() => {
     if (isVisible) {
-      startRefresh();
+      void startRefresh();
     }
   }, [isVisible, startRefresh]);
 
@@ -78,14 +91,19 @@ export function useFeedRefresh(fixtureId?: string): FeedRefresh {
     if (!isVisible || !hasMatchInProgress) {
       return;
     }
-    const intervalId = setInterval(startRefresh, MS_PER_MINUTE);
+    const intervalId = setInterval(() => void startRefresh(), MS_PER_MINUTE);
     return () => clearInterval(intervalId);
   }, [isVisible, hasMatchInProgress, startRefresh]);
 
-  function requestRefresh(): void {
+  async function runRequestedRefresh(): Promise<void> {
     setIsRefreshing(true);
-    startRefresh();
+    const newStatus = await startRefresh();
+    setIsRefreshing(false);
+    // Without a connection the request fails at once, and the screen would not change.
+    if (status === 'offline' && newStatus === 'offline') {
+      showToast({ icon: CloudSlashIcon, message: t`Still no connection. Try again in a while.` });
+    }
   }
 
-  return { status, isRefreshing, requestRefresh };
+  return { status, isRefreshing, requestRefresh: () => void runRequestedRefresh() };
 }

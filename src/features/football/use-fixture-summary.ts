@@ -5,8 +5,8 @@ import { useMemo } from 'react';
 
 import type { Fixture } from '../../../contract/feed';
 import {
-  type FixtureState,
-  getFixtureState,
+  type DisplayState,
+  getDisplayState,
   getScore,
   getTeamName,
   isInProgress,
@@ -14,15 +14,16 @@ import {
   type Score,
 } from '../../domain/football';
 import type { PrayerTimeName } from '../../domain/prayer';
+import { getLocalMinuteOfDay } from '../../domain/time';
 import { getPrayerName, useFormatter } from '../../i18n';
-import { usePhoneTimeZone, useSavedLocation, useSetting } from '../../storage';
+import { useFeedSnapshot, usePhoneTimeZone, useSavedLocation, useSetting } from '../../storage';
 
 export interface FixtureSummary {
-  state: FixtureState;
+  state: DisplayState;
   /** Null for an upcoming match. */
   stateName: string | null;
   kickoffTime: string;
-  /** Null unless the match is live or finished. */
+  /** Null unless the state is one of `SCORED_STATES`. */
   score: Score | null;
   /** Empty once the match is over or postponed. */
   prayers: { name: PrayerTimeName; text: string }[];
@@ -30,16 +31,19 @@ export interface FixtureSummary {
   label: string;
 }
 
-const STATE_NAMES: Record<Exclude<FixtureState, 'upcoming'>, MessageDescriptor> = {
+const STATE_NAMES: Record<Exclude<DisplayState, 'upcoming'>, MessageDescriptor> = {
   live: msg({ message: 'Live', context: 'football' }),
+  outdated: msg({ message: 'Not updated', context: 'football' }),
   finished: msg`Full time`,
   awaitingResult: msg`Awaiting result`,
   postponed: msg({ message: 'Postponed', context: 'football' }),
 };
 
+const SCORED_STATES: DisplayState[] = ['live', 'outdated', 'finished'];
+
 function useMatchPrayers(kickoff: string): FixtureSummary['prayers'] {
   const { t } = useLingui();
-  const { formatTime } = useFormatter();
+  const { getTimeParts } = useFormatter();
   const timeZone = usePhoneTimeZone();
   const location = useSavedLocation();
   const settings = useSetting('prayer');
@@ -49,7 +53,7 @@ function useMatchPrayers(kickoff: string): FixtureSummary['prayers'] {
   );
   return prayerTimes.map(({ name, instant, day }) => {
     const prayerName = t(getPrayerName(name, day.date));
-    const time = formatTime(instant, timeZone);
+    const time = getTimeParts(getLocalMinuteOfDay(instant, timeZone)).clockTime;
     return { name, text: t({ message: `${prayerName} at ${time}`, context: 'football' }) };
   });
 }
@@ -59,9 +63,9 @@ export function useFixtureSummary(fixture: Fixture, now: Date): FixtureSummary {
   const { formatNumber, formatTime, language } = useFormatter();
   const kickoffTime = formatTime(new Date(fixture.kickoff), usePhoneTimeZone());
   const matchPrayers = useMatchPrayers(fixture.kickoff);
-  const state = getFixtureState(fixture, now);
+  const state = getDisplayState(fixture, useFeedSnapshot()?.updatedAtMs ?? 0, now);
   const stateName = state === 'upcoming' ? null : t(STATE_NAMES[state]);
-  const score = state === 'live' || state === 'finished' ? getScore(fixture) : null;
+  const score = SCORED_STATES.includes(state) ? getScore(fixture) : null;
   const prayers = state === 'upcoming' || isInProgress(fixture, now) ? matchPrayers : [];
 
   const homeName = getTeamName(fixture.homeTeam, language);
