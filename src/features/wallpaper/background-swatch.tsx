@@ -1,20 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
-import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
 import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
 
+import { CrownBadge } from '../../components/premium/crown-badge';
 import { BACKGROUND_SHADES } from '../../components/wallpaper';
 import { type BackgroundId, isPremiumBackground } from '../../domain/wallpaper';
 import { useFormatter } from '../../i18n';
 import { useIsPremium } from '../../storage';
-import { createStylesHook, Icon, RADIUS, SPACING, Touchable } from '../../ui';
+import { createStylesHook, RADIUS, Touchable } from '../../ui';
 import { BACKGROUND_NAMES } from './background-names';
 import { THUMBNAIL_SIZE } from './use-thumbnails';
 
 const RING_WIDTH = 2;
 // The selection ring and a gap of the same width.
 const THUMBNAIL_INSET = 2 * RING_WIDTH;
-const BADGE_ICON_SIZE = 11;
+const BADGE_INSET = 5;
 
 export const SWATCH_WIDTH = THUMBNAIL_SIZE.width + 2 * THUMBNAIL_INSET;
 
@@ -53,11 +53,7 @@ export function BackgroundSwatch({
           <Image source={{ uri: thumbnailUri }} style={styles.thumbnail} />
         )}
       </View>
-      {isLocked && (
-        <View style={styles.badge}>
-          <Icon glyph={CrownSimpleIcon} color="accent" size={BADGE_ICON_SIZE} weight="fill" />
-        </View>
-      )}
+      {isLocked && <CrownBadge inset={BADGE_INSET} />}
     </Touchable>
   );
 }
@@ -80,12 +76,4 @@ const useStyles = createStylesHook((colors) => ({
     boxShadow: `0 0 0 1px ${colors.border}`,
   },
   thumbnail: { ...THUMBNAIL_SIZE, position: 'absolute', bottom: 0 },
-  badge: {
-    position: 'absolute',
-    top: SPACING.xs + 1,
-    end: SPACING.xs + 1,
-    padding: SPACING.xs,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.accentContainer,
-  },
 }));
