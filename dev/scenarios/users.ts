@@ -26,6 +26,7 @@ export const USER_SCENARIOS: Scenarios = {
       location.result = { status: 'found', position: { latitude: 51.47, longitude: -0.4543 } };
       feed.status = 'offline';
       billing.offerings = null;
+      billing.check = { status: 'unavailable' };
     },
   },
 };

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { type Entitlement, LIFETIME_PRODUCT_ID } from '../../../contract/entitlements';
-import { useOpenLink } from '../../components';
+import { useNow, useOpenLink } from '../../components';
 import { getLocalDate } from '../../domain/time';
 import { useFormatter } from '../../i18n';
 import { useServices } from '../../services';
@@ -44,7 +44,7 @@ export function CurrentPlan(): ReactNode {
 
 function PlanRow({ entitlement }: { entitlement: Entitlement }): ReactNode {
   const { t } = useLingui();
-  const { clock } = useServices();
+  const now = useNow();
   const { formatDate } = useFormatter();
   const timeZone = usePhoneTimeZone();
 
@@ -53,7 +53,7 @@ function PlanRow({ entitlement }: { entitlement: Entitlement }): ReactNode {
       return t`Paid once, yours to keep`;
     }
     const expiry = new Date(expiresAt);
-    if (expiry < clock.getNow()) {
+    if (expiry < now) {
       return t`The renewal will be confirmed when you’re online`;
     }
     // The stores bill by the Gregorian calendar.

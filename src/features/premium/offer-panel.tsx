@@ -7,7 +7,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PRODUCT_IDS, type ProductId } from '../../../contract/entitlements';
 import { getElement } from '../../domain/math';
 import { calculateYearlySaving, type Offering } from '../../domain/premium';
-import { Button, SIZE, SPACING, StatusView, Text, useTheme } from '../../ui';
+import { Button, SIZE, SPACING, StatusView, Text, useShowToast, useTheme } from '../../ui';
 import { BenefitList } from './benefit-list';
 import { FooterLink, PaywallFooter } from './paywall-footer';
 import { PlanCard, PlanCardSkeleton } from './plan-card';
@@ -17,13 +17,13 @@ import { useOfferings } from './use-offerings';
 
 export function OfferPanel(): ReactNode {
   const { t } = useLingui();
-  const state = useOfferings();
+  const { state, retryLoading } = useOfferings();
   const checkout = useCheckout();
   return (
     <>
       <BenefitList />
       {state.status === 'loading' && <LoadingPlans />}
-      {state.status === 'unavailable' && <StoreUnavailable onRetry={state.retryLoading} />}
+      {state.status === 'unavailable' && <StoreUnavailable onRetry={retryLoading} />}
       {state.status === 'loaded' && <PlanForm offerings={state.offerings} checkout={checkout} />}
       <PaywallFooter>
         <FooterLink
@@ -98,16 +98,33 @@ function LoadingPlans(): ReactNode {
   );
 }
 
-function StoreUnavailable({ onRetry }: { onRetry: () => void }): ReactNode {
+function StoreUnavailable({ onRetry }: { onRetry: () => Promise<boolean> }): ReactNode {
   const { t } = useLingui();
   const storeName = useStoreName();
+  const showToast = useShowToast();
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  async function retryLoading(): Promise<void> {
+    setIsRetrying(true);
+    const isLoaded = await onRetry();
+    setIsRetrying(false);
+    if (!isLoaded) {
+      showToast({ icon: StorefrontIcon, message: t`The store still isn’t available.` });
+    }
+  }
+
   return (
     <StatusView
       icon={StorefrontIcon}
       title={t`The store isn’t available`}
       message={t`Check your connection, and that you’re signed in to your ${storeName} account.`}
     >
-      <Button label={t`Try again`} icon={ArrowClockwiseIcon} onPress={onRetry} />
+      <Button
+        label={t`Try again`}
+        icon={ArrowClockwiseIcon}
+        isBusy={isRetrying}
+        onPress={() => void retryLoading()}
+      />
     </StatusView>
   );
 }

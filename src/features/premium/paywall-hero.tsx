@@ -11,6 +11,7 @@ import {
   ContentColumn,
   GradientFill,
   IconButton,
+  ScreenHeader,
   SIZE,
   SPACING,
   StarPattern,
@@ -20,6 +21,8 @@ import {
 const GRADIENT_COLORS = [BRAND_COLORS.deepGreen, BRAND_COLORS.green];
 // The emblem shrinks on a short screen, so that the plans show without scrolling.
 const EMBLEM = { minSize: 64, maxSize: 128, reservedHeight: 690 };
+// On a shorter screen, only a plain header leaves room for the plans and their button.
+const MIN_HEIGHT_FOR_EMBLEM = 640;
 
 export function PaywallBackdrop(): ReactNode {
   return (
@@ -32,7 +35,15 @@ export function PaywallBackdrop(): ReactNode {
 
 export function PaywallHero(): ReactNode {
   const { t } = useLingui();
-  const spareHeight = useWindowDimensions().height - EMBLEM.reservedHeight;
+  const { height } = useWindowDimensions();
+  if (height < MIN_HEIGHT_FOR_EMBLEM) {
+    return (
+      <View style={styles.header}>
+        <ScreenHeader title={t`Premium`} isModal />
+      </View>
+    );
+  }
+  const spareHeight = height - EMBLEM.reservedHeight;
   return (
     <ContentColumn style={styles.hero}>
       <View style={styles.closeButton}>
@@ -48,6 +59,7 @@ export function PaywallHero(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.md },
   hero: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -42,6 +42,12 @@ describe('the plans', () => {
     expect(screen.getByText(expectedTerms)).toBeVisible();
   });
 
+  it('keep the order of a price inside an Arabic sentence', async () => {
+    await renderApp({ path: '/paywall', settings: { language: 'ar' } });
+
+    expect(screen.getByText('أي \u2068SAR ٤٫١٧\u2069 شهريًا')).toBeVisible();
+  });
+
   it('start with the first plan if the store does not sell the yearly one', async () => {
     await renderPaywall({ offerings: [MONTHLY_OFFERING] });
 
@@ -61,6 +67,14 @@ describe('the plans', () => {
     await pressButton('Try again');
 
     expect(screen.getByText('$2.00')).toBeVisible();
+  });
+
+  it('report a retry that fails', async () => {
+    await renderPaywall({ offerings: null });
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('The store still isn’t available.')).toBeOnTheScreen();
   });
 });
 

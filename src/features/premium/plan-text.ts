@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 
 import type { ProductId } from '../../../contract/entitlements';
 import { formatPrice, type Offering } from '../../domain/premium';
+import type { Language } from '../../domain/text';
 import { MONTHS_PER_YEAR } from '../../domain/time';
 import { useFormatter } from '../../i18n';
 import { useServices } from '../../services';
@@ -15,6 +16,8 @@ export const PLAN_NAMES: Record<ProductId, MessageDescriptor> = {
 };
 
 const STORE_NAMES = { ios: 'App\u00A0Store', android: 'Google\u00A0Play' };
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 /** The name is a trademark, and is the same in both languages. */
 export function useStoreName(): string {
@@ -28,11 +31,19 @@ interface PlanText {
   renewalTerms: string;
 }
 
+/** Without a bidirectional isolate, an Arabic sentence swaps a Latin currency code and its amount. */
+function isolatePrice(price: string, language: Language): string {
+  return language === 'ar' ? FIRST_STRONG_ISOLATE + price + POP_DIRECTIONAL_ISOLATE : price;
+}
+
 export function usePlanText(offering: Offering): PlanText {
   const { t } = useLingui();
-  const { digitSet } = useFormatter();
+  const { digitSet, language } = useFormatter();
   const name = t(PLAN_NAMES[offering.productId]);
-  const price = formatPrice(offering, offering.price, digitSet) ?? offering.displayPrice;
+  const price = isolatePrice(
+    formatPrice(offering, offering.price, digitSet) ?? offering.displayPrice,
+    language,
+  );
   switch (offering.productId) {
     case 'premium_monthly':
       return {
@@ -42,7 +53,8 @@ export function usePlanText(offering: Offering): PlanText {
         renewalTerms: t`Renews at ${price} a month until you cancel.`,
       };
     case 'premium_yearly': {
-      const monthlyPrice = formatPrice(offering, offering.price / MONTHS_PER_YEAR, digitSet);
+      const monthlyText = formatPrice(offering, offering.price / MONTHS_PER_YEAR, digitSet);
+      const monthlyPrice = monthlyText === null ? null : isolatePrice(monthlyText, language);
       return {
         name,
         price,

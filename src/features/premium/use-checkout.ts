@@ -29,7 +29,7 @@ export function useCheckout(): Checkout {
     const outcome = await billing.purchase(productId);
     setActiveOperation(null);
     if (outcome === 'refused') {
-      showError(t`The purchase didn’t go through. Check your payment method and try again.`);
+      showError(t`The purchase didn’t go through. Check your connection and payment method.`);
     } else if (outcome === 'none' || outcome === 'unavailable') {
       showError(t`The purchase couldn’t be confirmed. If you were charged, use Restore purchases.`);
     }

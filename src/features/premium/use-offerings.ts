@@ -1,30 +1,39 @@
 import { useEffect, useState } from 'react';
 
 import type { Offering } from '../../domain/premium';
-import { useServices } from '../../services';
+import { type Services, useServices } from '../../services';
 
 type OfferingsState =
-  | { status: 'loading' }
-  | { status: 'unavailable'; retryLoading: () => void }
-  | { status: 'loaded'; offerings: Offering[] };
+  { status: 'loading' | 'unavailable' } | { status: 'loaded'; offerings: Offering[] };
 
-export function useOfferings(): OfferingsState {
-  const { billing, logger } = useServices();
+interface OfferingsLoader {
+  state: OfferingsState;
+  /** Keeps `state` until the store answers, and resolves with whether the offerings loaded. */
+  retryLoading: () => Promise<boolean>;
+}
+
+async function loadOfferings({ billing, logger }: Services): Promise<OfferingsState> {
+  try {
+    return { status: 'loaded', offerings: await billing.getOfferings() };
+  } catch (error) {
+    logger.logError('Loading the offerings failed', error);
+    return { status: 'unavailable' };
+  }
+}
+
+export function useOfferings(): OfferingsLoader {
+  const services = useServices();
   const [state, setState] = useState<OfferingsState>({ status: 'loading' });
-  const isLoading = state.status === 'loading';
 
   useEffect(() => {
-    if (!isLoading) {
-      return;
-    }
-    billing.getOfferings().then(
-      (offerings) => setState({ status: 'loaded', offerings }),
-      (error: unknown) => {
-        logger.logError('Loading the offerings failed', error);
-        setState({ status: 'unavailable', retryLoading: () => setState({ status: 'loading' }) });
-      },
-    );
-  }, [billing, isLoading, logger]);
+    void loadOfferings(services).then(setState);
+  }, [services]);
 
-  return state;
+  async function retryLoading(): Promise<boolean> {
+    const newState = await loadOfferings(services);
+    setState(newState);
+    return newState.status === 'loaded';
+  }
+
+  return { state, retryLoading };
 }
