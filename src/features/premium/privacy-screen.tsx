@@ -22,7 +22,7 @@ export function PrivacyScreen(): ReactNode {
       <Clause
         icon={DeviceMobileIcon}
         title={t`Your data stays on your phone`}
-        text={t`Your location, events, tasks, settings and reading progress are stored only on this phone. They leave it only in a file that you export. Deleting the app deletes them.`}
+        text={t`Your location, events, tasks, settings and reading progress are stored only on this phone. They leave it only in a file that you export, or in a direct transfer to your new phone. Deleting the app deletes them.`}
       />
       <Clause
         icon={CameraIcon}
