@@ -18,3 +18,13 @@ test('saves a wallpaper of the simulated phone’s pixel size', async ({ page })
   const png = await readFile(await (await pendingDownload).path());
   expect(SIZE_OFFSETS.map((offset) => png.readUInt32BE(offset))).toEqual([1170, 2532]);
 });
+
+test('scrolls to the shortcut’s row when the daily refresh is turned on', async ({ page }) => {
+  await page.goto('/?scenario=studio-default');
+
+  await page.getByRole('switch', { name: 'Refresh every day' }).click();
+
+  await expect(page.getByRole('button', { name: 'Set up the shortcut' })).toBeInViewport({
+    ratio: 0.9,
+  });
+});

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CalendarSwitch } from '../../components';
 import { OrganizerError } from '../../components/events';
@@ -7,7 +7,7 @@ import type { WallpaperFonts } from '../../components/wallpaper';
 import { getElement, getModulo } from '../../domain/math';
 import { BACKGROUND_IDS, type BackgroundId, getBackgroundChanges } from '../../domain/wallpaper';
 import { useOrganizer, useStores, useWallpaperConfig } from '../../storage';
-import { ScreenScrollView, SPACING, SwipeArea } from '../../ui';
+import { ContentColumn, SPACING, SwipeArea } from '../../ui';
 import { BackgroundPicker } from './background-picker';
 import { DailyRefreshSection } from './daily-refresh-section';
 import { ElementChips } from './element-chips';
@@ -23,9 +23,19 @@ interface WallpaperEditorProps {
 
 export function WallpaperEditor({ fonts, onOpenHelp }: WallpaperEditorProps): ReactNode {
   const { updateState: updateConfig } = useStores().wallpaper;
-  const { backgroundId, dominantCalendar, elements } = useWallpaperConfig();
+  const { backgroundId, dominantCalendar, elements, isDailyRefreshOn } = useWallpaperConfig();
   const wallpaper = useStudioWallpaper();
   const hasOrganizerFailed = useOrganizer().status === 'failed';
+  const scrollViewRef = useRef<ScrollView>(null);
+  const wasRefreshOnRef = useRef(isDailyRefreshOn);
+
+  // The rows that turning the refresh on adds lie below the visible area.
+  function revealRefreshRows(): void {
+    if (isDailyRefreshOn && !wasRefreshOnRef.current) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+    wasRefreshOnRef.current = isDailyRefreshOn;
+  }
 
   function selectBackground(id: BackgroundId): void {
     updateConfig(getBackgroundChanges(id));
@@ -38,24 +48,26 @@ export function WallpaperEditor({ fonts, onOpenHelp }: WallpaperEditorProps): Re
 
   return (
     <>
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        {hasOrganizerFailed && <OrganizerError isCompact />}
-        <View>
-          <SwipeArea onSwipe={stepBackground} testID="preview-swipe">
-            <WallpaperPreview wallpaper={wallpaper} fonts={fonts} />
-          </SwipeArea>
-          <BackgroundPicker selectedId={backgroundId} onSelect={selectBackground} />
-        </View>
-        <CalendarSwitch
-          calendar={dominantCalendar}
-          onChange={(calendar) => updateConfig({ dominantCalendar: calendar })}
-        />
-        <ElementChips
-          elements={elements}
-          onChange={(changedElements) => updateConfig({ elements: changedElements })}
-        />
-        <DailyRefreshSection onOpenHelp={onOpenHelp} />
-      </ScreenScrollView>
+      <ScrollView ref={scrollViewRef} onContentSizeChange={revealRefreshRows}>
+        <ContentColumn style={styles.content}>
+          {hasOrganizerFailed && <OrganizerError isCompact />}
+          <View>
+            <SwipeArea onSwipe={stepBackground} testID="preview-swipe">
+              <WallpaperPreview wallpaper={wallpaper} fonts={fonts} />
+            </SwipeArea>
+            <BackgroundPicker selectedId={backgroundId} onSelect={selectBackground} />
+          </View>
+          <CalendarSwitch
+            calendar={dominantCalendar}
+            onChange={(calendar) => updateConfig({ dominantCalendar: calendar })}
+          />
+          <ElementChips
+            elements={elements}
+            onChange={(changedElements) => updateConfig({ elements: changedElements })}
+          />
+          <DailyRefreshSection onOpenHelp={onOpenHelp} />
+        </ContentColumn>
+      </ScrollView>
       <ExportButtons wallpaper={wallpaper} fonts={fonts} />
     </>
   );

@@ -15,7 +15,8 @@ import { SafeZoneOverlay } from './safe-zone-overlay';
 
 // The header, the controls and the buttons, at the default text size.
 const CONTROLS_HEIGHT = 326;
-const MIN_HEIGHT = 300;
+// On the shortest screen this cuts a row of controls, which shows that the screen scrolls.
+const MIN_HEIGHT = 280;
 const MAX_HEIGHT = 680;
 const BEZEL_WIDTH = 4;
 const SIDE_WIDTH = SIZE.screenMargin + SWATCH_WIDTH + SPACING.sm + BEZEL_WIDTH;
