@@ -30,6 +30,14 @@ test('keeps premium after a reload', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Manage subscription' })).toBeVisible();
 });
 
+test('shows the purchase button without scrolling on the shortest screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await page.goto('/?scenario=paywall-plans');
+
+  await expect(page.getByRole('button', { name: 'Continue' })).toBeInViewport({ ratio: 1 });
+});
+
 test('centers the marker when the camera faces the Qibla', async ({ page }) => {
   await page.goto('/?scenario=ar-qibla-aligned');
 
