@@ -16,11 +16,15 @@ import { hideCanvasKitHeap } from './canvaskit-heap';
 import { emulateFontScale } from './font-scale';
 import { PreviewRoot } from './preview-root';
 import { updateSafeAreaOnResize } from './safe-area';
+import { provideShareSheet } from './share-sheet';
+import { renderThumbnail } from './thumbnails';
 
 declare global {
   interface Window {
     /** Read by `npm run screenshots`. */
     previewScenarios?: Scenarios;
+    /** Called by `npm run generate:thumbnails`. */
+    renderThumbnail: typeof renderThumbnail;
   }
 }
 
@@ -52,7 +56,9 @@ export function startPreview(): void {
   FakeFontFiles.source = browserFontFiles;
   hideCanvasKitHeap();
   updateSafeAreaOnResize();
+  provideShareSheet();
   window.previewScenarios = SCENARIOS;
+  window.renderThumbnail = renderThumbnail;
   const parameters = v.safeParse(
     parametersSchema,
     Object.fromEntries(new URLSearchParams(location.search)),

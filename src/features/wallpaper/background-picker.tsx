@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { BACKGROUND_IDS, type BackgroundId } from '../../domain/wallpaper';
 import { SPACING } from '../../ui';
 import { BackgroundSwatch } from './background-swatch';
-import { useThumbnails } from './use-thumbnails';
 
 const COLUMN_LENGTH = Math.ceil(BACKGROUND_IDS.length / 2);
 const COLUMNS = [BACKGROUND_IDS.slice(0, COLUMN_LENGTH), BACKGROUND_IDS.slice(COLUMN_LENGTH)];
@@ -18,7 +17,6 @@ interface BackgroundPickerProps {
 /** A column of swatches at each side of its parent, whose middle holds the preview. */
 export function BackgroundPicker({ selectedId, onSelect }: BackgroundPickerProps): ReactNode {
   const { t } = useLingui();
-  const thumbnailUris = useThumbnails();
   return (
     <View
       role="radiogroup"
@@ -31,7 +29,6 @@ export function BackgroundPicker({ selectedId, onSelect }: BackgroundPickerProps
             <BackgroundSwatch
               key={id}
               backgroundId={id}
-              thumbnailUri={thumbnailUris[id]}
               isSelected={id === selectedId}
               onPress={() => onSelect(id)}
             />

@@ -9,8 +9,9 @@ import { useFormatter } from '../../i18n';
 import { useIsPremium } from '../../storage';
 import { createStylesHook, RADIUS, Touchable } from '../../ui';
 import { BACKGROUND_NAMES } from './background-names';
-import { THUMBNAIL_SIZE } from './use-thumbnails';
+import { THUMBNAIL_ASSETS } from './thumbnails';
 
+const THUMBNAIL_SIZE = { width: 52, height: 98 };
 const RING_WIDTH = 2;
 // The selection ring and a gap of the same width.
 const THUMBNAIL_INSET = 2 * RING_WIDTH;
@@ -20,8 +21,6 @@ export const SWATCH_WIDTH = THUMBNAIL_SIZE.width + 2 * THUMBNAIL_INSET;
 
 interface BackgroundSwatchProps {
   backgroundId: BackgroundId;
-  /** Undefined until it is rendered. */
-  thumbnailUri: string | undefined;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -29,7 +28,6 @@ interface BackgroundSwatchProps {
 /** In a short column it shrinks, and crops the top of its thumbnail. */
 export function BackgroundSwatch({
   backgroundId,
-  thumbnailUri,
   isSelected,
   onPress,
 }: BackgroundSwatchProps): ReactNode {
@@ -49,9 +47,7 @@ export function BackgroundSwatch({
       testID={`background-${backgroundId}`}
     >
       <View style={[styles.frame, { backgroundColor: BACKGROUND_SHADES[backgroundId] }]}>
-        {thumbnailUri !== undefined && (
-          <Image source={{ uri: thumbnailUri }} style={styles.thumbnail} />
-        )}
+        <Image source={THUMBNAIL_ASSETS[backgroundId]} style={styles.thumbnail} />
       </View>
       {isLocked && <CrownBadge inset={BADGE_INSET} />}
     </Touchable>

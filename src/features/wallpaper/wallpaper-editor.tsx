@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CalendarSwitch } from '../../components';
@@ -25,6 +25,8 @@ export function WallpaperEditor({ fonts, onOpenHelp }: WallpaperEditorProps): Re
   const { updateState: updateConfig } = useStores().wallpaper;
   const { backgroundId, dominantCalendar, elements, isDailyRefreshOn } = useWallpaperConfig();
   const wallpaper = useStudioWallpaper();
+  // A control shows its new state at once, and the drawing follows.
+  const previewedWallpaper = useDeferredValue(wallpaper);
   const hasOrganizerFailed = useOrganizer().status === 'failed';
   const scrollViewRef = useRef<ScrollView>(null);
   const wasRefreshOnRef = useRef(isDailyRefreshOn);
@@ -53,7 +55,7 @@ export function WallpaperEditor({ fonts, onOpenHelp }: WallpaperEditorProps): Re
           {hasOrganizerFailed && <OrganizerError isCompact />}
           <View>
             <SwipeArea onSwipe={stepBackground} testID="preview-swipe">
-              <WallpaperPreview wallpaper={wallpaper} fonts={fonts} />
+              <WallpaperPreview wallpaper={previewedWallpaper} fonts={fonts} />
             </SwipeArea>
             <BackgroundPicker selectedId={backgroundId} onSelect={selectBackground} />
           </View>
