@@ -18,6 +18,13 @@ function findChromiumPath(): string {
 }
 
 export function getLaunchOptions(): LaunchOptions {
-  // Skia needs WebGL, which a machine without a GPU gets from SwiftShader.
-  return { executablePath: findChromiumPath(), args: ['--enable-unsafe-swiftshader'] };
+  return {
+    executablePath: findChromiumPath(),
+    args: [
+      // Skia needs WebGL, which a machine without a GPU gets from SwiftShader.
+      '--enable-unsafe-swiftshader',
+      // Each canvas is a context, and a tablet shows more Quran rows than the default of 16.
+      '--max-active-webgl-contexts=64',
+    ],
+  };
 }

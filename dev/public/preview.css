@@ -59,9 +59,8 @@ textarea {
   scrollbar-width: none;
 }
 
-/* A covered screen keeps its layout on a phone. Without a size, a virtualized list mounts every row. */
+/* A covered screen keeps its views on a phone. Without a size, a virtualized list mounts every row. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  content-visibility: hidden;
   z-index: -1;
 }
