@@ -1,5 +1,5 @@
 import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MoonAppearance } from '../../domain/moon';
@@ -17,6 +17,28 @@ interface MoonRowProps {
 /** Decorative moons that share one canvas, since each canvas is a native surface. */
 export function MoonRow({ appearances, diameter, width }: MoonRowProps): ReactNode {
   const height = Math.ceil(diameter * MOON_GLOW_RATIO);
+  // The text around a moon does not wait for its drawing.
+  const drawnAppearances = useDeferredValue(appearances);
+  return (
+    <View aria-hidden style={[styles.drawing, { width, height }]}>
+      <Deferred>
+        <MoonCanvas
+          appearances={drawnAppearances}
+          diameter={diameter}
+          width={width}
+          height={height}
+        />
+      </Deferred>
+    </View>
+  );
+}
+
+function MoonCanvas({
+  appearances,
+  diameter,
+  width,
+  height,
+}: MoonRowProps & { height: number }): ReactNode {
   const picture = useMemo(
     () =>
       createPicture(
@@ -31,11 +53,9 @@ export function MoonRow({ appearances, diameter, width }: MoonRowProps): ReactNo
     [appearances, diameter, width, height],
   );
   return (
-    <View aria-hidden style={styles.drawing}>
-      <Canvas style={{ width, height }}>
-        <Picture picture={picture} />
-      </Canvas>
-    </View>
+    <Canvas style={{ width, height }}>
+      <Picture picture={picture} />
+    </Canvas>
   );
 }
 
@@ -50,9 +70,7 @@ export const Moon = memo(function Moon({
   const width = Math.ceil(diameter * MOON_GLOW_RATIO);
   return (
     <View style={{ width, height: width, margin: (diameter - width) / 2 }}>
-      <Deferred>
-        <MoonRow appearances={[appearance]} diameter={diameter} width={width} />
-      </Deferred>
+      <MoonRow appearances={[appearance]} diameter={diameter} width={width} />
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { type FeedSnapshot, useFeedSnapshot } from '../../storage';
 import { ContentColumn, Screen, ScreenHeader, ScreenScrollView, SegmentedControl } from '../../ui';
@@ -34,7 +34,8 @@ interface SeasonProps {
 
 function SeasonLists(props: SeasonProps): ReactNode {
   const { t } = useLingui();
-  const [listName, setListName] = useState<FixtureListName | 'broadcasters'>('fixtures');
+  const [selectedName, setSelectedName] = useState<FixtureListName | 'broadcasters'>('fixtures');
+  const listName = useDeferredValue(selectedName);
   return (
     <>
       <ContentColumn>
@@ -45,8 +46,8 @@ function SeasonLists(props: SeasonProps): ReactNode {
             { value: 'results', title: t({ message: 'Results', context: 'football' }) },
             { value: 'broadcasters', title: t`Broadcasts` },
           ]}
-          selectedValue={listName}
-          onSelect={setListName}
+          selectedValue={selectedName}
+          onSelect={setSelectedName}
         />
       </ContentColumn>
       {listName === 'broadcasters' ? (

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addDays } from '../../domain/time';
@@ -23,6 +23,8 @@ export function MoonScreen(): ReactNode {
   const { t } = useLingui();
   const strip = useStripLayout();
   const { today, days, selectedDay, selectDate } = useMoonDays(strip.dayCount);
+  // These values need searches of the moon's orbit, so they follow the selection.
+  const detailedDay = useDeferredValue(selectedDay);
   const moveSelection = (dayCount: number): void => selectDate(addDays(selectedDay.date, dayCount));
   return (
     <ThemeProvider scheme="overlay">
@@ -53,8 +55,8 @@ export function MoonScreen(): ReactNode {
               onSelect={selectDate}
             />
           </SwipeArea>
-          <MoonStatistics day={selectedDay} />
-          <MoonEvents date={selectedDay.date} isSouthUp={selectedDay.appearance.isSouthUp} />
+          <MoonStatistics day={detailedDay} />
+          <MoonEvents date={detailedDay.date} isSouthUp={detailedDay.appearance.isSouthUp} />
         </ScreenScrollView>
       </Screen>
     </ThemeProvider>

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { CardPair } from '../../components';
-import { Screen, ScreenScrollView, TabHeader } from '../../ui';
+import { Deferred, Screen, ScreenScrollView, TabHeader } from '../../ui';
 import { FootballTile } from '../football';
 import { MoonTile } from '../moon';
 import { OccasionsTile } from '../occasions';
@@ -17,22 +17,24 @@ export function ToolsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t`Tools`} />
-      <ScreenScrollView>
-        <QuranHeroCard />
-        <CardPair>
-          <MoonTile />
-          <OccasionsTile />
-        </CardPair>
-        <CardPair>
-          <FootballTile />
-          <QiblaTile />
-        </CardPair>
-        <StudioCard />
-        <CardPair>
-          <TimetableTile />
-          <TasksTile />
-        </CardPair>
-      </ScreenScrollView>
+      <Deferred>
+        <ScreenScrollView>
+          <QuranHeroCard />
+          <CardPair>
+            <MoonTile />
+            <OccasionsTile />
+          </CardPair>
+          <CardPair>
+            <FootballTile />
+            <QiblaTile />
+          </CardPair>
+          <StudioCard />
+          <CardPair>
+            <TimetableTile />
+            <TasksTile />
+          </CardPair>
+        </ScreenScrollView>
+      </Deferred>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type AyahId, locateAyah } from '../../../domain/quran';
@@ -28,7 +28,8 @@ function useTabAyahIds(tab: Tab): AyahId[] {
 
 export const ContentsList = memo(function ContentsList(): ReactNode {
   const { t } = useLingui();
-  const [tab, setTab] = useState<Tab>('surahs');
+  const [selectedTab, setSelectedTab] = useState<Tab>('surahs');
+  const tab = useDeferredValue(selectedTab);
   const ayahIds = useTabAyahIds(tab);
   return (
     <ScreenList
@@ -45,8 +46,8 @@ export const ContentsList = memo(function ContentsList(): ReactNode {
               { value: 'juz', title: t`Juz` },
               { value: 'bookmarks', title: t`Bookmarks` },
             ]}
-            selectedValue={tab}
-            onSelect={setTab}
+            selectedValue={selectedTab}
+            onSelect={setSelectedTab}
           />
         </View>
       }

@@ -14,7 +14,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { PAGE_COUNT } from '../../../domain/quran';
-import { TRANSITION_MS } from '../../../ui';
+import { TRANSITION_MS, useHasMounted } from '../../../ui';
 import type { AyahSelection } from './ayah-target';
 import { MushafPage } from './mushaf-page';
 import { getScaleBetweenControls } from './page-margins';
@@ -119,12 +119,14 @@ function PageSlot({
   width,
   children,
 }: PageSlotProps): ReactNode {
+  // A neighbor is typeset after the current page shows.
+  const showsPage = useHasMounted() || isCurrent;
   const style = useAnimatedStyle(() => ({
     transform: [{ translateX: (position.get() - pageNumber) * width }, { scale: scale.get() }],
   }));
   return (
     <Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, style]}>
-      {children}
+      {showsPage && children}
     </Animated.View>
   );
 }
