@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addMonths } from '../../domain/calendar';
@@ -29,6 +29,8 @@ export function DatePicker({ date, minimumDate, onSelect }: DatePickerProps): Re
   const [calendar, setCalendar] = useState(useSetting('primaryCalendar'));
   const [monthDate, setMonthDate] = useState(date ?? minimumDate ?? today);
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
+  const gridDate = useDeferredValue(monthDate);
+  const gridCalendar = useDeferredValue(calendar);
 
   function stepMonth(step: number): void {
     setMonthDate(addMonths(monthDate, step, calendar, hijriAdjustmentDays));
@@ -55,8 +57,8 @@ export function DatePicker({ date, minimumDate, onSelect }: DatePickerProps): Re
           />
           <SwipeArea onSwipe={stepMonth} testID="picker-swipe">
             <MonthGrid
-              monthDate={monthDate}
-              calendar={calendar}
+              monthDate={gridDate}
+              calendar={gridCalendar}
               selectedDate={date}
               minimumDate={minimumDate}
               onSelect={onSelect}

@@ -54,11 +54,16 @@ export function DateRow({
           </Row>
         </Touchable>
       )}
-      <Sheet {...sheet} title={label.title}>
+      <Sheet
+        {...sheet}
+        title={label.title}
+        footer={
+          emptyOption && (
+            <Button label={emptyOption.title} variant="secondary" onPress={clearDate} />
+          )
+        }
+      >
         <DatePicker date={date} minimumDate={minimumDate} onSelect={selectDate} />
-        {emptyOption && (
-          <Button label={emptyOption.title} variant="secondary" onPress={clearDate} />
-        )}
       </Sheet>
     </>
   );

@@ -4,6 +4,5 @@ export * from './date-row';
 export * from './dual-date';
 export * from './month-grid';
 export * from './month-picker';
-export * from './option-grid';
 export * from './picker-header';
 export * from './use-first-weekday';

@@ -7,7 +7,7 @@ import { clampNumber, createRange } from '../../domain/math';
 import { type IsoDate, MONTHS_PER_YEAR } from '../../domain/time';
 import { useFormatter } from '../../i18n';
 import { useSetting } from '../../storage';
-import { OptionGrid } from './option-grid';
+import { OptionGrid } from '../../ui';
 import { PickerHeader } from './picker-header';
 
 const YEARS_PER_PAGE = 12;

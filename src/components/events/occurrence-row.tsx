@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { getOtherCalendar } from '../../domain/calendar';
@@ -34,7 +34,8 @@ interface OccurrenceRowProps {
 export function OccurrenceRow({ occurrence, date, showsDate }: OccurrenceRowProps): ReactNode {
   const { i18n, t } = useLingui();
   const formatter = useFormatter();
-  const calendar = useSetting('primaryCalendar');
+  // Deferred, since a change renders every row of a list again.
+  const calendar = useDeferredValue(useSetting('primaryCalendar'));
   const styles = useStyles();
   const { id, title, recurrence, reminderMinutes } = occurrence.event;
   const hasReminder = reminderMinutes.length > 0;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TabularCalendarNote, useToday } from '../../components';
 import { OrganizerError } from '../../components/events';
 import { useOrganizer, usePhoneTimeZone } from '../../storage';
-import { GroupItem, Screen, ScreenList, SPACING } from '../../ui';
+import { Deferred, GroupItem, Screen, ScreenList, SPACING } from '../../ui';
 import { AgendaRow } from './agenda-row';
 import { CalendarHeader } from './calendar-header';
 import { DayFooter } from './day-footer';
@@ -23,25 +23,29 @@ export function CalendarScreen(): ReactNode {
   return (
     <Screen>
       <CalendarHeader date={date} onSelect={selectDate} />
-      <ScreenList
-        data={items}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.kind}
-        renderItem={({ item, index }) => (
-          <GroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-            <AgendaRow item={item} date={listDate} today={today} />
-          </GroupItem>
-        )}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {status === 'failed' && <OrganizerError isCompact />}
-            <MonthCard date={date} onSelect={selectDate} />
-            <TabularCalendarNote date={date} />
-            <DayHeading date={date} today={today} onSelect={selectDate} />
-          </View>
-        }
-        ListFooterComponent={status === 'ready' ? <DayFooter date={date} items={items} /> : null}
-      />
+      <Deferred>
+        <ScreenList
+          data={items}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.kind}
+          renderItem={({ item, index }) => (
+            <GroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+              <AgendaRow item={item} date={listDate} today={today} />
+            </GroupItem>
+          )}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {status === 'failed' && <OrganizerError isCompact />}
+              <MonthCard date={date} onSelect={selectDate} />
+              <TabularCalendarNote date={date} />
+              <DayHeading date={date} today={today} onSelect={selectDate} />
+            </View>
+          }
+          ListFooterComponent={
+            status === 'ready' ? <DayFooter date={listDate} items={items} /> : null
+          }
+        />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MonthGrid } from '../../components';
@@ -18,7 +18,7 @@ function useMarkedDates(
   firstDate: IsoDate,
   lastDate: IsoDate,
 ): Record<'occasionDates' | 'entryDates', Set<IsoDate>> {
-  const { events, tasks } = useOrganizer();
+  const { events, tasks } = useDeferredValue(useOrganizer());
   const context = useExpansionContext();
   return useMemo(() => {
     const occasions = listOccasions(firstDate, lastDate, context.hijriAdjustmentDays);
@@ -36,9 +36,12 @@ interface MonthCardProps {
 }
 
 export const MonthCard = memo(function MonthCard({ date, onSelect }: MonthCardProps): ReactNode {
-  const calendar = useSetting('primaryCalendar');
+  // The title names another month at once, and the grid follows.
+  const calendar = useDeferredValue(useSetting('primaryCalendar'));
+  const monthDate = useDeferredValue(date);
   const { hijriAdjustmentDays } = useSetting('prayer');
-  const markedDates = useMarkedDates(...getMonthBounds(date, calendar, hijriAdjustmentDays));
+  const [firstDate, lastDate] = getMonthBounds(monthDate, calendar, hijriAdjustmentDays);
+  const markedDates = useMarkedDates(firstDate, lastDate);
   return (
     <Card style={styles.card}>
       <SwipeArea
@@ -46,7 +49,7 @@ export const MonthCard = memo(function MonthCard({ date, onSelect }: MonthCardPr
         testID="month-swipe"
       >
         <MonthGrid
-          monthDate={date}
+          monthDate={firstDate}
           calendar={calendar}
           selectedDate={date}
           onSelect={onSelect}

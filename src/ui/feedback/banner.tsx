@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
 });

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   text: { width: '100%', maxWidth: 360, gap: SPACING.sm },
-  actions: { maxWidth: '100%', gap: SPACING.md },
+  actions: { minWidth: 160, maxWidth: '100%', gap: SPACING.md },
 });

@@ -6,6 +6,9 @@ import { SIZE } from '../theme/metrics';
 import { useHasMounted } from './deferred';
 import { useBottomPadding } from './screen';
 
+// How far beyond the visible area rows are mounted: about four rows.
+const DRAW_DISTANCE = 250;
+
 /** A virtualized list with the margins and maximum width of `ScreenScrollView`. */
 export function ScreenList<Item>({
   data,
@@ -23,6 +26,7 @@ export function ScreenList<Item>({
         paddingHorizontal: SIZE.screenMargin + spareWidth / 2,
       }}
       data={showsRows ? data : null}
+      drawDistance={DRAW_DISTANCE}
       ListEmptyComponent={data?.length ? null : ListEmptyComponent}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useEffect } from 'react';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -12,6 +20,9 @@ import { createStylesHook, useTheme } from '../theme/theme';
 import { Deferred } from './deferred';
 import { useIsSheetMounted, usePanelMotion, useScrimStyle } from './use-sheet-motion';
 
+// With larger text, the header and the footer would leave no room for the content.
+const MAX_PINNED_FOOTER_FONT_SCALE = 1.3;
+
 export interface SheetProps {
   isOpen: boolean;
   /** Called for the scrim, a downward drag, Android's back button and VoiceOver's escape gesture. */
@@ -19,6 +30,8 @@ export interface SheetProps {
   title: string;
   /** Replaces the default heading; `title` still names the dialog for screen readers. */
   header?: ReactNode;
+  /** Buttons that stay in view while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -63,10 +76,13 @@ function SheetModal(props: SheetProps): ReactNode {
   );
 }
 
-function SheetPanel({ isOpen, onClose, title, header, children }: SheetProps): ReactNode {
+function SheetPanel({ isOpen, onClose, title, header, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { dragGesture, panelStyle } = usePanelMotion(isOpen, onClose);
+  const { fontScale } = useWindowDimensions();
+  const isFooterPinned = footer !== undefined && fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -85,11 +101,15 @@ function SheetPanel({ isOpen, onClose, title, header, children }: SheetProps): R
         </GestureDetector>
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          contentContainerStyle={[styles.content, !isFooterPinned && bottomPadding]}
           keyboardShouldPersistTaps="handled"
         >
           {children}
+          {!isFooterPinned && footer}
         </ScrollView>
+        {isFooterPinned && (
+          <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>
+        )}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -121,4 +141,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.border,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
+  footer: { paddingTop: SPACING.md },
 }));

@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
 
-import { Button, closeScreen, ScreenScrollView, StatusView } from '../../../ui';
-import { ActionFooter } from './action-footer';
+import { ActionFooter, Button, closeScreen, ScreenScrollView, StatusView } from '../../../ui';
 
 export function CompletionView({ title, message }: { title: string; message: string }): ReactNode {
   const { t } = useLingui();

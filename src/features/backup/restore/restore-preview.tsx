@@ -14,8 +14,7 @@ import {
   restoreBackup,
   type RestoreChoices,
 } from '../../../storage/backup';
-import { Banner, Button, ScreenScrollView, Section, useShowToast } from '../../../ui';
-import { ActionFooter } from '../files/action-footer';
+import { ActionFooter, Banner, Button, ScreenScrollView, Section, useShowToast } from '../../../ui';
 import { CompletionView } from '../files/completion-view';
 import { SummaryCard } from '../files/summary-card';
 import { useRecordCounts } from '../use-record-counts';

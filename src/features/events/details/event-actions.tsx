@@ -5,7 +5,6 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { CardPair } from '../../../components';
 import type { EditScope, Occurrence } from '../../../domain/events';
@@ -13,8 +12,8 @@ import { useFormatter } from '../../../i18n';
 import { describeRecurrence } from '../../../i18n/events';
 import { useSetting } from '../../../storage';
 import {
+  ActionFooter,
   Button,
-  ContentColumn,
   Icon,
   ICON_SIZE,
   LinkRow,
@@ -22,9 +21,7 @@ import {
   RowGroup,
   type RowLabelProps,
   Sheet,
-  SPACING,
   Touchable,
-  useBottomPadding,
   useSheetState,
 } from '../../../ui';
 
@@ -43,7 +40,6 @@ export function EventActions({
   const { i18n, t } = useLingui();
   const formatter = useFormatter();
   const calendar = useSetting('primaryCalendar');
-  const bottomPadding = useBottomPadding();
   const [sheet, openSheet] = useSheetState();
   const [pendingAction, setPendingAction] = useState<EventAction>('edit');
   const ScopeRow = pendingAction === 'edit' ? LinkRow : DeletionRow;
@@ -67,7 +63,7 @@ export function EventActions({
   }
 
   return (
-    <ContentColumn style={[styles.footer, bottomPadding]}>
+    <ActionFooter>
       <CardPair>
         <Button
           label={t`Edit`}
@@ -103,7 +99,7 @@ export function EventActions({
           />
         </RowGroup>
       </Sheet>
-    </ContentColumn>
+    </ActionFooter>
   );
 }
 
@@ -121,7 +117,3 @@ function DeletionRow({ onPress, testID, ...label }: DeletionRowProps): ReactNode
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingTop: SPACING.md },
-});

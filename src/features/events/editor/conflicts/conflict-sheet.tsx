@@ -61,12 +61,16 @@ export function ConflictSheet({ conflicts, onSave, ...sheet }: ConflictSheetProp
       }
     />
   );
-  return (
-    <Sheet {...sheet} title={title} header={header}>
-      <ConflictTimeline conflict={firstConflict} />
-      {laterConflicts.length > 0 && <ConflictList conflicts={laterConflicts} />}
+  const footer = (
+    <>
       <Button label={t`Edit`} onPress={sheet.onClose} />
       <Button label={t`Save anyway`} variant="secondary" onPress={saveAnyway} />
+    </>
+  );
+  return (
+    <Sheet {...sheet} title={title} header={header} footer={footer}>
+      <ConflictTimeline conflict={firstConflict} />
+      {laterConflicts.length > 0 && <ConflictList conflicts={laterConflicts} />}
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { OptionGrid, useFirstWeekday } from '../../../../components';
+import { useFirstWeekday } from '../../../../components';
 import { listWeekdays } from '../../../../domain/calendar';
 import {
   LAST_ORDINAL,
@@ -12,6 +12,7 @@ import {
 } from '../../../../domain/events';
 import { DAYS_PER_WEEK, type Weekday } from '../../../../domain/time';
 import { useFormatter } from '../../../../i18n';
+import { OptionGrid } from '../../../../ui';
 
 // Seven touch targets need this screen width at the default text size.
 const MIN_SINGLE_ROW_WIDTH = 360;

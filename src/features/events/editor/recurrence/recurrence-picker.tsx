@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
-import { OptionGrid, useFirstWeekday } from '../../../../components';
+import { useFirstWeekday } from '../../../../components';
 import {
   createPattern,
   MAX_RECURRENCE_INTERVAL,
@@ -10,7 +10,7 @@ import {
 import { useFormatter } from '../../../../i18n';
 import { describeInterval } from '../../../../i18n/events';
 import { useSetting } from '../../../../storage';
-import { Card, Row, Stepper } from '../../../../ui';
+import { Card, OptionGrid, Row, Stepper } from '../../../../ui';
 import type { FormSectionProps } from '../use-event-form';
 import { PatternDaysPicker } from './pattern-days-picker';
 

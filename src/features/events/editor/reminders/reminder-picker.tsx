@@ -1,12 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
-import { OptionGrid } from '../../../../components';
 import { MAX_REMINDER_MINUTES } from '../../../../domain/events';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../../domain/time';
 import { useFormatter } from '../../../../i18n';
 import { describeLeadTime } from '../../../../i18n/events';
-import { Button, Card, Row, SegmentedControl, Stepper } from '../../../../ui';
+import { Button, Card, OptionGrid, Row, SegmentedControl, Stepper } from '../../../../ui';
 
 const convertDaysToMinutes = (dayCount: number): number => dayCount * MINUTES_PER_DAY;
 

@@ -1,11 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
-import { OptionGrid } from '../../../../components';
 import { MAX_PRAYER_OFFSET_MINUTES, type PrayerEventTime } from '../../../../domain/events';
 import { PRAYER_TIME_NAMES } from '../../../../domain/prayer';
 import { PRAYER_NAMES, useFormatter } from '../../../../i18n';
-import { SegmentedControl } from '../../../../ui';
+import { OptionGrid, SegmentedControl } from '../../../../ui';
 
 const OFFSET_MINUTES = [0, 5, 10, 15, 20, 25, 30, 45, 60, 90, 120, MAX_PRAYER_OFFSET_MINUTES];
 

@@ -2,12 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OptionGrid } from '../../../../components';
 import { createRange } from '../../../../domain/math';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../../domain/time';
 import { useFormatter } from '../../../../i18n';
 import { useSetting } from '../../../../storage';
-import { SegmentedControl, SPACING, Stepper } from '../../../../ui';
+import { OptionGrid, SegmentedControl, SPACING, Stepper } from '../../../../ui';
 
 const NOON_MINUTE_OF_DAY = MINUTES_PER_DAY / 2;
 const MINUTE_STEP = 5;

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook, RADIUS, SIZE, SPACING, Text, Touchable } from '../../ui';
+import { Text } from '../text';
+import { RADIUS, SIZE, SPACING } from '../theme/metrics';
+import { createStylesHook } from '../theme/theme';
+import { Touchable } from './touchable';
 
 const CELL_INSET = 2;
 // Just below 100, so that rounding never wraps a row's last cell.

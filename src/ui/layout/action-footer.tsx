@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ContentColumn, SPACING, useBottomPadding } from '../../../ui';
+import { SPACING } from '../theme/metrics';
+import { ContentColumn, useBottomPadding } from './screen';
 
 /** Keeps a screen's main button below its scrolling content. */
 export function ActionFooter({ children }: { children: ReactNode }): ReactNode {
