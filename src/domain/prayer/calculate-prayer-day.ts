@@ -1,6 +1,6 @@
-import { convertToEpochDay, type IsoDate, MS_PER_MINUTE } from '../time';
+import { addDays, convertToEpochDay, type IsoDate, MS_PER_MINUTE } from '../time';
 import { calculateDaylight, calculateDipDegrees } from './daylight';
-import { calculateMethodTimes } from './method-times';
+import { calculateMethodTimes, type MethodTimes } from './method-times';
 import {
   type Estimates,
   PRAYER_TIME_NAMES,
@@ -20,6 +20,27 @@ function assertCoordinates({ latitude, longitude }: PrayerLocation): void {
   }
 }
 
+interface MethodDay {
+  times: MethodTimes;
+  usesFallbackLatitude: boolean;
+}
+
+function calculateMethodDay(
+  date: IsoDate,
+  location: PrayerLocation,
+  settings: PrayerSettings,
+): MethodDay {
+  const method = resolveMethod(settings);
+  const dipDegrees = calculateDipDegrees(method, location.elevationMeters);
+  const solarDay = createSolarDay(convertToEpochDay(date), location, method);
+  const daylight = calculateDaylight(solarDay, method, dipDegrees);
+  const twilightDipDegrees = method.dip?.appliesToTwilight ? dipDegrees : 0;
+  return {
+    times: calculateMethodTimes({ date, settings, method, daylight, twilightDipDegrees }),
+    usesFallbackLatitude: daylight.day.latitude !== location.latitude,
+  };
+}
+
 /** Returns the six times of `date`, a calendar date in `location.timeZone`. */
 export function calculatePrayerDay(
   date: IsoDate,
@@ -27,14 +48,13 @@ export function calculatePrayerDay(
   settings: PrayerSettings,
 ): PrayerDay {
   assertCoordinates(location);
-  const method = resolveMethod(settings);
-  const dipDegrees = calculateDipDegrees(method, location.elevationMeters);
-  const solarDay = createSolarDay(convertToEpochDay(date), location, method);
-  const daylight = calculateDaylight(solarDay, method, dipDegrees);
-  const twilightDipDegrees = method.dip?.appliesToTwilight ? dipDegrees : 0;
-  const times = calculateMethodTimes({ date, settings, method, daylight, twilightDipDegrees });
+  const { times, usesFallbackLatitude } = calculateMethodDay(date, location, settings);
+  // This rule gives Isha and the next Fajr the same instant, and rounding can reverse them.
+  if (times.isha.rule === 'middle') {
+    const nextFajr = calculateMethodDay(addDays(date, 1), location, settings).times.fajr;
+    times.isha.epochMinute = Math.min(times.isha.epochMinute, nextFajr.epochMinute - 1);
+  }
 
-  const usesFallbackLatitude = daylight.day.latitude !== location.latitude;
   const estimates: Estimates = {};
   for (const name of PRAYER_TIME_NAMES) {
     // Dhuhr does not depend on the latitude.

@@ -2,8 +2,7 @@ import fc from 'fast-check';
 
 import { OSLO, TROMSO } from '../../../dev/scenarios/locations';
 import { getErrorMinutes } from '../../../test/support/local-time';
-import { createRange } from '../math';
-import { addDays, convertToIsoDate } from '../time';
+import { convertToIsoDate, listDates } from '../time';
 import {
   ASR_FACTORS,
   calculatePrayerDay,
@@ -77,6 +76,14 @@ describe.each(HIGH_LATITUDE_RULES)('the %s rule', (highLatitudeRule) => {
       isha: highLatitudeRule,
     });
   });
+
+  it.each([OSLO, TROMSO])('puts Isha before the next Fajr all year in $name.en', (location) => {
+    const instants = listDates('2027-01-01', '2027-12-31')
+      .map((date) => calculateDay(date, location, { highLatitudeRule }))
+      .flatMap(({ fajr, isha }) => [fajr, isha]);
+
+    expect(Math.min(...listGapsMinutes(instants))).toBeGreaterThan(0);
+  });
 });
 
 // The night of 2027-06-21 lasts 310 minutes in Oslo.
@@ -92,8 +99,8 @@ it.each([
 
 // True dawn moves by up to 5 minutes a day in April, and rounding can add 1.
 it('moves Fajr in Oslo by at most 6 minutes from day to day', () => {
-  const fajrTimes = createRange(365).map(
-    (index) => calculateDay(addDays('2027-01-01', index), OSLO).fajr,
+  const fajrTimes = listDates('2027-01-01', '2027-12-31').map(
+    (date) => calculateDay(date, OSLO).fajr,
   );
 
   const changes = listGapsMinutes(fajrTimes).map((gap) => Math.abs(gap - 1440));

@@ -21,6 +21,8 @@ interface MethodTime {
   rule?: EstimationRule;
 }
 
+export type MethodTimes = Record<PrayerTimeName, MethodTime>;
+
 const ROUNDING_FUNCTIONS: Record<Rounding, (value: number) => number> = {
   up: Math.ceil,
   down: Math.floor,
@@ -91,7 +93,7 @@ function calculateIsha(context: MethodContext, maghrib: number): MethodTime {
 }
 
 /** Returns six strictly increasing times. */
-export function calculateMethodTimes(context: MethodContext): Record<PrayerTimeName, MethodTime> {
+export function calculateMethodTimes(context: MethodContext): MethodTimes {
   const fajr = calculateTwilightTime(context, 'fajr', context.method.fajrDegrees);
   const sunrise = roundTime(context, 'sunrise', context.daylight.sunrise);
   const dhuhr = roundTime(context, 'dhuhr', calculateSolarNoon(context.daylight.day));
