@@ -4,6 +4,10 @@ import { areTimeZonesEquivalent } from '../time';
 import { type City, type CityTable, COORDINATE_SCALE, getCity, getCityArea } from './city-table';
 
 const BORDER_RADIUS_KM = 300;
+// A phone can be set to a neighboring country's zone. Inside a city, the zone therefore decides
+// only between that city and those just across a border.
+const CITY_RADIUS_KM = 10;
+const URBAN_BORDER_RADIUS_KM = 50;
 
 /** Returns the table's names for `timeZone`: itself, or its equivalents if it is an alias. */
 function resolveTimeZones(table: CityTable, timeZone: string): Set<string> {
@@ -41,25 +45,26 @@ function findNearestRow(
 }
 
 /**
- * Returns the nearest city within 300 km whose zone is the phone's, since the zone tells on which
- * side of a border the phone is. If there is none, returns the nearest city.
+ * Returns the nearest city whose zone is the phone's, since the zone tells on which side of a
+ * border the phone is. If there is none within the border radius, returns the nearest city.
  */
 export function findNearestCity(
   table: CityTable,
   position: Coordinates,
   phoneTimeZone: string,
 ): City {
+  const nearestRowIndex = findNearestRow(table, position, Infinity, () => true);
+  const nearestCity = getCity(table, nearestRowIndex);
   const timeZones = resolveTimeZones(table, phoneTimeZone);
-  const rowIndex = findNearestRow(table, position, BORDER_RADIUS_KM, (candidateIndex) =>
+  if (timeZones.has(nearestCity.timeZone)) {
+    return nearestCity;
+  }
+  const isInCity = calculateDistanceKm(position, nearestCity) <= CITY_RADIUS_KM;
+  const radiusKm = isInCity ? URBAN_BORDER_RADIUS_KM : BORDER_RADIUS_KM;
+  const rowIndex = findNearestRow(table, position, radiusKm, (candidateIndex) =>
     timeZones.has(getCityArea(table, candidateIndex).timeZone),
   );
-  if (rowIndex !== -1) {
-    return getCity(table, rowIndex);
-  }
-  return getCity(
-    table,
-    findNearestRow(table, position, Infinity, () => true),
-  );
+  return rowIndex === -1 ? nearestCity : getCity(table, rowIndex);
 }
 
 /** Returns the most populous cities of `timeZone`, at most `maxCount`. */

@@ -31,6 +31,19 @@ describe('createAutomaticLocation', () => {
     );
   });
 
+  it.each([
+    ['Doha', 'Asia/Riyadh', 'QA', { latitude: 25.2854, longitude: 51.531 }],
+    ['Kuwait City', 'Asia/Riyadh', 'KW', { latitude: 29.3759, longitude: 47.9774 }],
+    ['Muscat', 'Asia/Dubai', 'OM', { latitude: 23.588, longitude: 58.3829 }],
+  ])(
+    'in %s, puts a phone set to %s in the country %s',
+    (_city, timeZone, expectedCountryCode, position) => {
+      expect(createAutomaticLocation(table, position, timeZone).countryCode).toBe(
+        expectedCountryCode,
+      );
+    },
+  );
+
   it('takes the nearest city if none within 300 km has the phone’s zone', () => {
     expect(createAutomaticLocation(table, RIYADH, 'Europe/London').name.en).toBe('Riyadh');
   });
