@@ -21,13 +21,16 @@ import {
 } from '../../ui';
 import { PositionFailureBanner } from './position-failure-banner';
 import { useAutomaticLocation } from './use-automatic-location';
+import { useRefreshFailure } from './use-refresh-failure';
 
 const EMBLEM_SIZE = 104;
 
 export function LocationScreen(): ReactNode {
   const { t } = useLingui();
   const { mode } = useSavedLocation();
-  const { isLocating, failure, locatePhone } = useAutomaticLocation();
+  const { isLocating, failure: requestFailure, locatePhone } = useAutomaticLocation();
+  const refreshFailure = useRefreshFailure();
+  const failure = isLocating ? null : (requestFailure ?? refreshFailure);
   return (
     <Screen>
       <ScreenHeader title={t`Location`} />

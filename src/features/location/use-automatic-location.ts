@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { createAutomaticLocation, type SavedLocation } from '../../domain/cities';
-import { type PositionFailure, useServices } from '../../services';
-import { loadCityTable, useSetting, useStores } from '../../storage';
+import { type PositionFailure, type PositionResult, useServices } from '../../services';
+import { loadCityTable, subscribeToForeground, useSetting, useStores } from '../../storage';
 
 interface AutomaticLocation {
   isLocating: boolean;
@@ -19,13 +19,13 @@ interface Attempt {
 
 export function useAutomaticLocation(): AutomaticLocation {
   const { device, location } = useServices();
-  const { settings } = useStores();
+  const { device: deviceStore, settings } = useStores();
   const previousLocation = useSetting('location');
   const [attempt, setAttempt] = useState<Attempt | null>(null);
 
-  async function locatePhone(): Promise<void> {
+  async function savePosition(request: Promise<PositionResult>): Promise<void> {
     setAttempt({ status: 'locating', previousLocation });
-    const result = await location.requestPosition();
+    const result = await request;
     if (result.status !== 'found') {
       setAttempt({ status: result.status, previousLocation });
       return;
@@ -40,9 +40,19 @@ export function useAutomaticLocation(): AutomaticLocation {
   }
 
   const status = attempt?.previousLocation === previousLocation ? attempt.status : null;
+  const failure = status === 'locating' ? null : status;
+
+  // The user can remove the cause of a failure in the phone's settings.
+  const retryFailedAttempt = useEffectEvent(() => {
+    if (failure !== null) {
+      void savePosition(location.getPosition());
+    }
+  });
+  useEffect(() => subscribeToForeground(deviceStore, () => retryFailedAttempt()), [deviceStore]);
+
   return {
     isLocating: status === 'locating',
-    failure: status === 'locating' ? null : status,
-    locatePhone: () => void locatePhone(),
+    failure,
+    locatePhone: () => void savePosition(location.requestPosition()),
   };
 }
