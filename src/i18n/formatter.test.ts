@@ -50,3 +50,9 @@ it.each([
 it('uses the Arabic decimal separator with Arabic-Indic digits', () => {
   expect(buildFormatter('ar').formatNumber(18.5, 1)).toBe('١٨٫٥');
 });
+
+it('puts no middle dot beside Arabic-Indic digits in English', () => {
+  expect(buildFormatter('en', { digits: 'arabic' }).formatBothDates('2027-01-18', 'hijri')).toBe(
+    '١٠ Sha’ban,\u200E ١٨ January',
+  );
+});

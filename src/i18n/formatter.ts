@@ -22,18 +22,22 @@ interface FormatSettings extends Pick<Settings, 'language' | 'digits' | 'timeFor
 }
 
 const DEFAULT_DIGIT_SETS: Record<Language, DigitSet> = { ar: 'arabic', en: 'latin' };
-// A middle dot looks like the Arabic-Indic zero.
-const DETAIL_SEPARATORS: Record<Language, string> = { ar: '، ', en: ' · ' };
+// A middle dot looks like the Arabic-Indic zero. In English, a left-to-right mark keeps two
+// Arabic-Indic numbers around the comma in order.
+const DETAIL_SEPARATORS: Record<Language, Record<DigitSet, string>> = {
+  ar: { arabic: '، ', latin: '، ' },
+  en: { arabic: ',\u200E ', latin: ' · ' },
+};
 
 export function createFormatter(
   i18n: I18n,
   { language, digits, timeFormat, prayer }: FormatSettings,
 ): Formatter {
-  const numberFormatter = createNumberFormatter(
-    digits === 'automatic' ? DEFAULT_DIGIT_SETS[language] : digits,
-  );
+  const digitSet = digits === 'automatic' ? DEFAULT_DIGIT_SETS[language] : digits;
+  const numberFormatter = createNumberFormatter(digitSet);
   const dateFormatter = createDateFormatter(i18n, numberFormatter, prayer.hijriAdjustmentDays);
-  const joinDetails = (details: string[]): string => details.join(DETAIL_SEPARATORS[language]);
+  const joinDetails = (details: string[]): string =>
+    details.join(DETAIL_SEPARATORS[language][digitSet]);
   return {
     ...numberFormatter,
     ...createTimeFormatter(i18n, numberFormatter, timeFormat),
