@@ -4,3 +4,4 @@ export * from './language-provider';
 export * from './method-names';
 export * from './occasion-names';
 export * from './prayer-names';
+export * from './use-city-name';

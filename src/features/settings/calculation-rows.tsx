@@ -8,14 +8,14 @@ import type { ReactNode } from 'react';
 
 import { PRAYER_ICONS } from '../../components';
 import { ASR_FACTORS, HIGH_LATITUDE_RULES } from '../../domain/prayer';
-import { METHOD_NAMES, useFormatter } from '../../i18n';
-import { useSavedLocation, useSetting, useStores } from '../../storage';
+import { METHOD_NAMES, useCityName, useFormatter } from '../../i18n';
+import { useSetting, useStores } from '../../storage';
 import { LinkRow, SelectRow } from '../../ui';
 import { useDescribeTimes } from './use-describe-times';
 
 export function LocationRow(): ReactNode {
   const { t } = useLingui();
-  const cityName = useSavedLocation().name[useSetting('language')];
+  const cityName = useCityName();
   return (
     <LinkRow
       icon={MapPinIcon}
