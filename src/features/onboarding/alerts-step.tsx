@@ -7,7 +7,7 @@ import { useStores } from '../../storage';
 import { Button } from '../../ui';
 import { StepLayout } from './step-layout';
 
-export function AlertsStep(): ReactNode {
+export function AlertsStep({ onBack }: { onBack: () => void }): ReactNode {
   const { t } = useLingui();
   const { logger, notifications } = useServices();
   const { settings } = useStores();
@@ -30,6 +30,7 @@ export function AlertsStep(): ReactNode {
       stepIndex={2}
       title={t`Hear the adhan at every prayer`}
       message={t`Alerts arrive even when the app is closed and you have no connection.`}
+      onBack={onBack}
     >
       <Button label={t`Allow alerts`} icon={BellRingingIcon} onPress={requestPermission} />
       <Button label={t`Not now`} variant="secondary" onPress={completeOnboarding} />

@@ -1,4 +1,3 @@
-import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -11,9 +10,7 @@ import {
   MOSQUE_PATH,
   MOSQUE_WINDOWS_PATH,
 } from '../../components';
-import { LANGUAGE_NAMES } from '../../i18n';
-import { useSetting, useStores } from '../../storage';
-import { Button, RADIUS, SIZE, SPACING } from '../../ui';
+import { RADIUS, SIZE } from '../../ui';
 
 // Continues behind the panel's rounded corners.
 const GROUND_HEIGHT = RADIUS.sheet + 14;
@@ -51,7 +48,6 @@ export function MosqueScene({ hasCrescent, isCompact }: MosqueSceneProps): React
           />
         </Svg>
       </View>
-      <LanguageSwitch />
     </View>
   );
 }
@@ -74,22 +70,6 @@ function Crescent(): ReactNode {
   );
 }
 
-function LanguageSwitch(): ReactNode {
-  const { settings } = useStores();
-  const language = useSetting('language') === 'ar' ? 'en' : 'ar';
-  return (
-    <View style={styles.languageSwitch}>
-      <Button
-        label={LANGUAGE_NAMES[language]}
-        icon={TranslateIcon}
-        variant="neutral"
-        isCompact
-        onPress={() => settings.updateState({ language })}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   scene: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SIZE.touchTarget },
   mosque: { marginBottom: -RADIUS.sheet },
@@ -101,5 +81,4 @@ const styles = StyleSheet.create({
     maxHeight: 140,
     aspectRatio: 1,
   },
-  languageSwitch: { position: 'absolute', top: SPACING.xs, end: SIZE.screenMargin },
 });

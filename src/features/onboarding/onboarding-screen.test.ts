@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { ISTANBUL } from '../../../dev/scenarios/locations';
 import { FIRST_LAUNCH, ONBOARDING_SCENARIOS } from '../../../dev/scenarios/onboarding';
@@ -11,6 +12,14 @@ it('suggests the method of the phone’s country', async () => {
   await pressButton('Use my location');
 
   expect(screen.getByText('Türkiye (Diyanet)')).toBeVisible();
+});
+
+it('names the city that the phone is in', async () => {
+  await renderApp(FIRST_LAUNCH);
+
+  await pressButton('Use my location');
+
+  expect(screen.getByRole('heading', { name: 'Today in Riyadh' })).toBeVisible();
 });
 
 it('previews today’s times with the suggested method', async () => {
@@ -69,4 +78,37 @@ it('switches to Arabic before a location is chosen', async () => {
   await pressButton('العربية');
 
   expect(screen.getByRole('button', { name: 'استخدام موقعي' })).toBeVisible();
+});
+
+describe('going back', () => {
+  it('leads from the method to the location', async () => {
+    await renderApp(ONBOARDING_SCENARIOS['onboarding-method']);
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Use my location' })).toBeVisible();
+  });
+
+  it('leads from the alerts to the method', async () => {
+    await renderApp(ONBOARDING_SCENARIOS['onboarding-method']);
+    await pressButton('Continue');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeVisible();
+  });
+
+  it('follows Android’s back button', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderApp({
+      ...FIRST_LAUNCH,
+      configureServices: ({ device }) => Object.assign(device, { platform: 'android' }),
+    });
+    await pressButton('Use my location');
+    const [, pressHardwareBack] = addEventListener.mock.lastCall;
+
+    await act(async () => pressHardwareBack());
+
+    expect(screen.getByRole('button', { name: 'Use my location' })).toBeVisible();
+  });
 });

@@ -9,6 +9,7 @@ import type { PrayerTimeName } from '../../domain/prayer';
 import { useFormatter } from '../../i18n';
 import { createStylesHook, HeroScreen, RADIUS, SPACING, Text } from '../../ui';
 import { MosqueScene } from './mosque-scene';
+import { StepToolbar } from './step-toolbar';
 
 const STEP_SKIES: PrayerTimeName[] = ['fajr', 'sunrise', 'maghrib'];
 // On a shorter screen the picture and the title shrink, to keep the buttons in view.
@@ -19,10 +20,18 @@ interface StepLayoutProps {
   stepIndex: number;
   title: string;
   message: string;
+  /** Absent in the first step. */
+  onBack?: () => void;
   children: ReactNode;
 }
 
-export function StepLayout({ stepIndex, title, message, children }: StepLayoutProps): ReactNode {
+export function StepLayout({
+  stepIndex,
+  title,
+  message,
+  onBack,
+  children,
+}: StepLayoutProps): ReactNode {
   const styles = useStyles();
   const isCompact = useSafeAreaFrame().height < MIN_FULL_SIZE_HEIGHT;
   const skyPeriod = getElement(STEP_SKIES, stepIndex);
@@ -30,7 +39,12 @@ export function StepLayout({ stepIndex, title, message, children }: StepLayoutPr
     <HeroScreen
       backdrop={<Sky period={skyPeriod} />}
       overscrollColor={MOSQUE_COLORS.silhouette}
-      hero={<MosqueScene hasCrescent={skyPeriod !== 'sunrise'} isCompact={isCompact} />}
+      hero={
+        <>
+          <MosqueScene hasCrescent={skyPeriod !== 'sunrise'} isCompact={isCompact} />
+          <StepToolbar onBack={onBack} />
+        </>
+      }
       flexiblePart="hero"
     >
       <StepIndicator stepIndex={stepIndex} />
