@@ -55,7 +55,7 @@ export const SHORT_WEEKDAY_NAMES: MessageDescriptor[] = [
   msg`Sat`,
 ];
 
-/** For the cell of a month's first day, which fits about six letters. */
+/** For a table cell that fits about six letters. */
 export const SHORT_MONTH_NAMES: Record<CalendarSystem, MessageDescriptor[]> = {
   hijri: [
     msg`Muh`,

@@ -4,7 +4,7 @@ import type { ViewProps } from 'react-native';
 
 import { type CalendarSystem, getDateFields, getOtherCalendar } from '../../domain/calendar';
 import { PRAYER_TIME_NAMES, type PrayerDay } from '../../domain/prayer';
-import { FRIDAY, getLocalMinuteOfDay, getWeekday } from '../../domain/time';
+import { FRIDAY, getLocalMinuteOfDay, getWeekday, type IsoDate } from '../../domain/time';
 import { getPrayerName, useFormatter } from '../../i18n';
 import { useSavedLocation, useSetting } from '../../storage';
 import { createStylesHook, Text, type TextProps } from '../../ui';
@@ -43,13 +43,23 @@ function useDayLabel({ day, calendar, isToday }: DayRowProps): string {
   return parts.filter(Boolean).join(', ');
 }
 
+/** Arabic keeps the full month name, since its short form is the same for both Jumadas. */
+function useShortDate(date: IsoDate, calendar: CalendarSystem): string {
+  const { formatDate, formatNumber, getShortMonthName, language } = useFormatter();
+  const { month, day } = getDateFields(date, calendar, useSetting('prayer').hijriAdjustmentDays);
+  return language === 'ar'
+    ? formatDate(date, calendar)
+    : `${formatNumber(day)} ${getShortMonthName(month, calendar)}`;
+}
+
 export const DayRow = memo(function DayRow(props: DayRowProps): ReactNode {
   const { day, calendar, isToday, onLayout } = props;
-  const { formatDate, formatNumber, getShortWeekdayName, getTimeParts } = useFormatter();
+  const { formatNumber, getShortWeekdayName, getTimeParts } = useFormatter();
   const { timeZone } = useSavedLocation();
   const styles = useStyles();
   const { timeVariant } = useTableLayout();
   const label = useDayLabel(props);
+  const otherDate = useShortDate(day.date, getOtherCalendar(calendar));
   const dateFields = getDateFields(day.date, calendar, useSetting('prayer').hijriAdjustmentDays);
   const weekday = getWeekday(day.date);
   const weekdayKind = weekday === FRIDAY ? 'friday' : 'ordinary';
@@ -72,7 +82,7 @@ export const DayRow = memo(function DayRow(props: DayRowProps): ReactNode {
             {`${getShortWeekdayName(weekday)} ${formatNumber(dateFields.day)}`}
           </Text>
           <Text variant="micro" font="regular" color={isToday ? 'onPrimary' : 'textSecondary'}>
-            {formatDate(day.date, getOtherCalendar(calendar))}
+            {otherDate}
           </Text>
         </>
       }

@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PRAYER_ICONS } from '../../components';
-import { PRAYER_NAMES } from '../../i18n';
-import { useSavedLocation, useSetting } from '../../storage';
+import { PRAYER_NAMES, useCityName } from '../../i18n';
 import { Icon, ICON_SIZE, SPACING, Text } from '../../ui';
 import { TableRow } from './table-row';
 
 export function HeaderRow(): ReactNode {
   const { t } = useLingui();
-  const cityName = useSavedLocation().name[useSetting('language')];
+  const cityName = useCityName();
   return (
     <TableRow
       dateCell={
@@ -21,7 +20,7 @@ export function HeaderRow(): ReactNode {
       renderTimeCell={(name) => (
         <>
           <Icon glyph={PRAYER_ICONS[name]} color="primary" size={ICON_SIZE.small} />
-          <Text variant="micro" color="textSecondary" isCentered style={styles.name}>
+          <Text variant="micro" font="regular" color="textSecondary" isCentered style={styles.name}>
             {t(PRAYER_NAMES[name])}
           </Text>
         </>

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import type { CalendarSystem } from '../../domain/calendar';
@@ -27,7 +27,7 @@ interface MonthTableProps {
   onSwipe: (step: 1 | -1) => void;
 }
 
-/** The times of `dates`, under a header that does not scroll. It opens at today's row. */
+/** The times of `dates`, under a header that does not scroll. It opens at today's row or the first. */
 export function MonthTable({ dates, calendar, today, onSwipe }: MonthTableProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
@@ -39,6 +39,12 @@ export function MonthTable({ dates, calendar, today, onSwipe }: MonthTableProps)
     () => dates.map((date) => calculatePrayerDay(date, location, settings)),
     [dates, location, settings],
   );
+
+  useEffect(() => {
+    if (!dates.includes(today)) {
+      scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [dates, today]);
 
   function scrollToRow({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const y = Math.max(layout.y - ROWS_ABOVE_TODAY * layout.height, 0);

@@ -5,14 +5,14 @@ import type { ReactNode } from 'react';
 import { TabularCalendarNote } from '../../components';
 import { getElement } from '../../domain/math';
 import type { PrayerDay } from '../../domain/prayer';
-import { METHOD_NAMES } from '../../i18n';
-import { useSavedLocation, useSetting } from '../../storage';
+import { METHOD_NAMES, useCityName } from '../../i18n';
+import { useSetting } from '../../storage';
 import { Banner, Section } from '../../ui';
 
 /** What the user must know to read the times of `days` correctly. */
 export function TimetableNotes({ days }: { days: PrayerDay[] }): ReactNode {
   const { t } = useLingui();
-  const cityName = useSavedLocation().name[useSetting('language')];
+  const cityName = useCityName();
   const methodName = t(METHOD_NAMES[useSetting('prayer').methodId]);
   const hasEstimates = days.some(({ estimates }) => Object.keys(estimates).length > 0);
   return (

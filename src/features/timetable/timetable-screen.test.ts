@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -24,9 +25,7 @@ it('opens from a Tools tile that names the next prayer', async () => {
 it('marks today’s row, with both dates', async () => {
   await renderApp({ path: '/timetable' });
 
-  expect(screen.getByRole('listitem', { name: /^Today/ })).toHaveTextContent(
-    /^Mon 1018 January5:18/,
-  );
+  expect(screen.getByRole('listitem', { name: /^Today/ })).toHaveTextContent(/^Mon 1018 Jan5:18/);
 });
 
 it('marks the four Fridays of the month', async () => {
@@ -49,6 +48,15 @@ it('steps to Ramadan, which begins on 8 February', async () => {
   await pressButton('Next month');
 
   expect(screen.getAllByRole('listitem')[0]).toHaveAccessibleName(/^Monday, 1 Ramadan, 8 February/);
+});
+
+it('opens another month at its first day', async () => {
+  await renderApp({ path: '/timetable' });
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  await pressButton('Next month');
+
+  expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });
 
 it('steps back after a swipe', async () => {
