@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { PrayerTimeName } from '../domain/prayer';
-import { GradientFill, StarField } from '../ui';
+import { GradientFill, StarField, useTheme } from '../ui';
 
 interface SkyStyle {
   colors: readonly [top: string, middle: string, bottom: string];
@@ -20,13 +21,32 @@ export const SKIES: Record<PrayerTimeName, SkyStyle> = {
 
 export const SKY_COLOR_OFFSETS = [0, 0.58, 1];
 
+/** Dims the stars in Arabic, where a bright one reads as a letter's dot or as the digit zero. */
+export function StarsBehindText(): ReactNode {
+  const { direction } = useTheme();
+  return (
+    <View style={[StyleSheet.absoluteFill, direction === 'rtl' && styles.dimmed]}>
+      <StarField />
+    </View>
+  );
+}
+
+interface SkyProps {
+  period: PrayerTimeName;
+  isBehindText?: boolean;
+}
+
 /** Fills its parent with the sky that follows the time `period`. */
-export function Sky({ period }: { period: PrayerTimeName }): ReactNode {
+export function Sky({ period, isBehindText = false }: SkyProps): ReactNode {
   const { colors, hasStars } = SKIES[period];
   return (
     <>
       <GradientFill colors={colors} offsets={SKY_COLOR_OFFSETS} />
-      {hasStars && <StarField />}
+      {hasStars && (isBehindText ? <StarsBehindText /> : <StarField />)}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.45 },
+});

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
-import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
+import { StopCircleIcon } from 'phosphor-react-native/src/icons/StopCircle';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,6 +21,9 @@ import {
   TRANSITION_MS,
 } from '../../ui';
 
+// The button moves below the text if it would leave the text less than this.
+const MIN_TEXT_WIDTH = 100;
+
 interface AdhanPlayerProps {
   request: NotificationRequest;
   hasFailed: boolean;
@@ -31,6 +34,7 @@ export function AdhanPlayer({ request, hasFailed }: AdhanPlayerProps): ReactNode
   const { t } = useLingui();
   const { adhan } = useStores();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
 
   useEffect(() => {
@@ -47,7 +51,7 @@ export function AdhanPlayer({ request, hasFailed }: AdhanPlayerProps): ReactNode
         <View role="alert" style={styles.shadow} testID="adhan-player">
           <BrandCard style={styles.card}>
             <Icon glyph={MosqueIcon} color="accent" size={ICON_SIZE.large} weight="duotone" />
-            <View style={styles.text}>
+            <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
               <Text font="semibold" maxFontSizeMultiplier={1.4}>
                 {request.title}
               </Text>
@@ -57,7 +61,7 @@ export function AdhanPlayer({ request, hasFailed }: AdhanPlayerProps): ReactNode
             </View>
             <Button
               label={hasFailed ? t`Close` : t`Stop`}
-              icon={hasFailed ? undefined : StopIcon}
+              icon={hasFailed ? undefined : StopCircleIcon}
               isCompact
               onPress={() => adhan.setState({ playback: { kind: 'stopped' } })}
             />
@@ -73,11 +77,13 @@ const useStyles = createStylesHook((colors) => ({
   shadow: { borderRadius: RADIUS.card, boxShadow: `0 8px 24px -6px ${colors.scrim}` },
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: SPACING.md,
     paddingStart: SPACING.lg,
     paddingEnd: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 }));

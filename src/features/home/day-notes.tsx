@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { TabularCalendarNote } from '../../components';
 import { type EstimationRule, FALLBACK_LATITUDE, type PrayerDay } from '../../domain/prayer';
 import { getUtcOffsetMinutes } from '../../domain/time';
-import { useFormatter } from '../../i18n';
-import { usePhoneTimeZone, useSavedLocation, useSetting } from '../../storage';
+import { useCityName, useFormatter } from '../../i18n';
+import { usePhoneTimeZone, useSavedLocation } from '../../storage';
 import { Banner } from '../../ui';
 
 function useEstimationNotes(): Record<EstimationRule, string> {
@@ -27,10 +27,10 @@ function useEstimationNotes(): Record<EstimationRule, string> {
 /** What the user must know to read the times of `day` correctly. */
 export function DayNotes({ day }: { day: PrayerDay }): ReactNode {
   const { t } = useLingui();
-  const { name, timeZone } = useSavedLocation();
+  const { timeZone } = useSavedLocation();
   const phoneTimeZone = usePhoneTimeZone();
   const estimationNotes = useEstimationNotes();
-  const cityName = name[useSetting('language')];
+  const cityName = useCityName();
   const noonMs = day.dhuhr.getTime();
   const differsFromPhoneClock =
     getUtcOffsetMinutes(noonMs, timeZone) !== getUtcOffsetMinutes(noonMs, phoneTimeZone);

@@ -13,15 +13,23 @@ import { IconButton, SIZE, Text } from '../../ui';
 interface DayStepperProps {
   date: IsoDate;
   today: IsoDate;
+  /** The date that `onReset` returns to. Between Isha and midnight it is not `today`. */
+  nextPrayerDate: IsoDate;
   onStep: (dayCount: number) => void;
-  /** Absent while the list shows the next prayer's day. */
-  onReset?: () => void;
+  onReset: () => void;
 }
 
-export function DayStepper({ date, today, onStep, onReset }: DayStepperProps): ReactNode {
+export function DayStepper({
+  date,
+  today,
+  nextPrayerDate,
+  onStep,
+  onReset,
+}: DayStepperProps): ReactNode {
   const { t } = useLingui();
   const { getDayName, formatBothDates } = useFormatter();
   const calendar = useSetting('primaryCalendar');
+  const canReset = date !== nextPrayerDate;
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -31,12 +39,9 @@ export function DayStepper({ date, today, onStep, onReset }: DayStepperProps): R
         isTransparent
         onPress={() => onStep(-1)}
       />
-      <View
-        accessible
-        aria-live="polite"
-        style={[styles.label, onReset && styles.labelBesideReset]}
-      >
-        <Text variant="label" font="semibold" isCentered>
+      {canReset && <View style={styles.spacer} />}
+      <View accessible aria-live="polite" style={styles.label}>
+        <Text variant="label" font="semibold" isCentered maxFontSizeMultiplier={1.7}>
           {getDayName(date, today)}
         </Text>
         {date !== today && (
@@ -45,10 +50,10 @@ export function DayStepper({ date, today, onStep, onReset }: DayStepperProps): R
           </Text>
         )}
       </View>
-      {onReset && (
+      {canReset && (
         <IconButton
           icon={ArrowUUpLeftIcon}
-          label={t`Back to today`}
+          label={nextPrayerDate === today ? t`Back to today` : t`Back to the next prayer`}
           variant="secondary"
           isDirectional
           isTransparent
@@ -69,6 +74,7 @@ export function DayStepper({ date, today, onStep, onReset }: DayStepperProps): R
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
-  label: { flex: 1 },
-  labelBesideReset: { marginStart: SIZE.touchTarget },
+  label: { flexGrow: 1, flexShrink: 1 },
+  // Centers the label opposite the reset button, with width that the label does not need.
+  spacer: { flexGrow: 10, maxWidth: SIZE.touchTarget },
 });

@@ -60,8 +60,9 @@ export function DayTimes({ now, today, period: { next }, fast }: HomeState): Rea
         <DayStepper
           date={date}
           today={today}
+          nextPrayerDate={next.day.date}
           onStep={stepDate}
-          onReset={date === next.day.date ? undefined : () => setSelectedDate(null)}
+          onReset={() => setSelectedDate(null)}
         />
         <Divider />
         <SwipeArea onSwipe={stepDate} testID="day-swipe">

@@ -4,11 +4,11 @@ import { ArrowsDownUpIcon } from 'phosphor-react-native/src/icons/ArrowsDownUp';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getOtherCalendar } from '../../domain/calendar';
 import type { IsoDate } from '../../domain/time';
-import { useFormatter } from '../../i18n';
+import { useCityName, useFormatter } from '../../i18n';
 import { useSavedLocation, useSetting, useStores } from '../../storage';
 import {
   ContentColumn,
@@ -20,13 +20,25 @@ import {
   SPACING,
   Text,
   Touchable,
+  TYPE_SCALE,
 } from '../../ui';
+import { useIsStacked } from './use-is-stacked';
+
+// A longer date, or any date in a narrower window, needs smaller type to stay on one line.
+const MAX_HEADLINE_DATE_LENGTH = 20;
+const MIN_HEADLINE_WINDOW_WIDTH = 360;
 
 export function HomeHeader({ today }: { today: IsoDate }): ReactNode {
+  const styles = useStyles();
+  const isStacked = useIsStacked();
   return (
-    <ContentColumn style={useStyles().header}>
-      <DateSwitch today={today} />
-      <LocationButton />
+    <ContentColumn style={[styles.header, !isStacked && styles.singleRowHeader]}>
+      <View style={!isStacked && styles.dateCell}>
+        <DateSwitch today={today} />
+      </View>
+      <View style={isStacked ? styles.stackedLocationCell : styles.locationCell}>
+        <LocationButton />
+      </View>
     </ContentColumn>
   );
 }
@@ -38,6 +50,10 @@ function DateSwitch({ today }: { today: IsoDate }): ReactNode {
   const styles = useStyles();
   const primaryCalendar = useSetting('primaryCalendar');
   const otherCalendar = getOtherCalendar(primaryCalendar);
+  const { width } = useWindowDimensions();
+  const dateText = formatDate(today, primaryCalendar, { includesYear: true });
+  const fitsHeadline =
+    dateText.length <= MAX_HEADLINE_DATE_LENGTH && width >= MIN_HEADLINE_WINDOW_WIDTH;
   return (
     <Touchable
       accessibilityHint={t`Switches between the Hijri and Gregorian calendars`}
@@ -46,8 +62,14 @@ function DateSwitch({ today }: { today: IsoDate }): ReactNode {
       style={styles.dates}
     >
       <View style={styles.primaryDate}>
-        <Text role="heading" variant="headline" style={styles.shrinkable}>
-          {formatDate(today, primaryCalendar, { includesYear: true })}
+        <Text
+          role="heading"
+          variant={fitsHeadline ? 'headline' : 'bodyLarge'}
+          font="semibold"
+          maxFontSizeMultiplier={TYPE_SCALE.headline.maxFontScale}
+          style={styles.shrinkable}
+        >
+          {dateText}
         </Text>
         <Icon glyph={ArrowsDownUpIcon} color="textSecondary" size={ICON_SIZE.small} />
       </View>
@@ -61,8 +83,8 @@ function DateSwitch({ today }: { today: IsoDate }): ReactNode {
 function LocationButton(): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const { mode, name } = useSavedLocation();
-  const cityName = name[useSetting('language')];
+  const { mode } = useSavedLocation();
+  const cityName = useCityName();
   return (
     <Touchable
       aria-label={t`Location: ${cityName}`}
@@ -89,16 +111,15 @@ function LocationButton(): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.sm,
-    paddingTop: SPACING.xs,
-  },
-  dates: { flex: 1, minHeight: SIZE.touchTarget, paddingStart: SPACING.xs },
+  header: { gap: SPACING.sm, paddingTop: SPACING.xs },
+  singleRowHeader: { flexDirection: 'row', alignItems: 'flex-start' },
+  dateCell: { flex: 1 },
+  locationCell: { maxWidth: '40%' },
+  stackedLocationCell: { maxWidth: '100%', alignSelf: 'flex-start' },
+  dates: { minHeight: SIZE.touchTarget, paddingStart: SPACING.xs },
   primaryDate: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   shrinkable: { flexShrink: 1 },
-  locationButton: { maxWidth: '40%', minHeight: SIZE.touchTarget, justifyContent: 'center' },
+  locationButton: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
   locationPill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -122,6 +122,15 @@ describe('prayer list', () => {
     expect(screen.getByLabelText('Asr, 3:08 PM, next')).toBeVisible();
   });
 
+  it('returns from today to the coming day after Isha', async () => {
+    await renderApp(HOME_SCENARIOS['home-isha']);
+    await pressButton('Previous day');
+
+    await pressButton('Back to the next prayer');
+
+    expect(screen.getByText('Tomorrow')).toBeVisible();
+  });
+
   it('returns to today after the app was in the background', async () => {
     await renderApp();
     await pressButton('Next day');
@@ -189,12 +198,21 @@ describe('after a move to a country with another method', () => {
     expect(stores.settings.getState().prayer.methodId).toBe('diyanet');
   });
 
+  it('says that switching also changes the Asr school', async () => {
+    await renderApp({
+      ...HOME_SCENARIOS['home-method-suggestion'],
+      prayerSettings: { methodId: 'karachi', asrFactor: 2 },
+    });
+
+    expect(screen.getByText(/, with the standard Asr\.$/)).toBeVisible();
+  });
+
   it('stops offering once the user declines', async () => {
     await renderApp(HOME_SCENARIOS['home-method-suggestion']);
 
     await pressButton('Keep my method');
 
-    expect(screen.queryByText(/use another method/)).toBeNull();
+    expect(screen.queryByText(/^The suggested method/)).toBeNull();
   });
 });
 

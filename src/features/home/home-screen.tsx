@@ -22,7 +22,7 @@ export function HomeScreen(): ReactNode {
     <HeroScreen
       backdrop={
         <>
-          <Sky period={skyPeriod} />
+          <Sky period={skyPeriod} isBehindText />
           {fast ? (
             <StarPattern color={BRAND_COLORS.gold} opacity={0.24} />
           ) : (

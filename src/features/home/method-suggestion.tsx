@@ -3,7 +3,7 @@ import { AirplaneTiltIcon } from 'phosphor-react-native/src/icons/AirplaneTilt';
 import type { ReactNode } from 'react';
 
 import { findConventionAfterMove } from '../../domain/prayer';
-import { METHOD_NAMES } from '../../i18n';
+import { METHOD_NAMES, useCityName } from '../../i18n';
 import { useSavedLocation, useSetting, useStores } from '../../storage';
 import { Banner } from '../../ui';
 
@@ -11,9 +11,9 @@ import { Banner } from '../../ui';
 export function MethodSuggestion(): ReactNode {
   const { t } = useLingui();
   const { settings } = useStores();
-  const { countryCode, name } = useSavedLocation();
-  const { methodId } = useSetting('prayer');
-  const cityName = name[useSetting('language')];
+  const { countryCode } = useSavedLocation();
+  const { asrFactor, methodId } = useSetting('prayer');
+  const cityName = useCityName();
   const convention = findConventionAfterMove(
     methodId,
     useSetting('methodCountryCode'),
@@ -23,10 +23,18 @@ export function MethodSuggestion(): ReactNode {
     return null;
   }
   const methodName = t(METHOD_NAMES[convention.methodId]);
+  const messagesWithAsr = {
+    1: t`The suggested method for ${cityName} is ${methodName}, with the standard Asr.`,
+    2: t`The suggested method for ${cityName} is ${methodName}, with the Hanafi Asr.`,
+  };
   return (
     <Banner
       icon={AirplaneTiltIcon}
-      message={t`Timetables in ${cityName} use another method: ${methodName}.`}
+      message={
+        convention.asrFactor === asrFactor
+          ? t`The suggested method for ${cityName} is ${methodName}.`
+          : messagesWithAsr[convention.asrFactor]
+      }
       actions={[
         { label: t`Keep my method`, onPress: () => settings.updatePrayerSettings({ methodId }) },
         { label: t`Switch`, onPress: () => settings.updatePrayerSettings(convention) },

@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardPair, ClockTime, SKIES } from '../../components';
+import { CardPair, ClockTime, SKIES, StarsBehindText } from '../../components';
 import { calculateNightTimes, getEveningDate, type PrayerPeriod } from '../../domain/prayer';
 import { useSavedLocation, useSetting } from '../../storage';
-import { GradientFill, RADIUS, SPACING, StarField, Text, ThemeProvider } from '../../ui';
+import { GradientFill, RADIUS, SPACING, Text, ThemeProvider } from '../../ui';
 
 const GRADIENT_COLORS = SKIES.isha.colors.slice(1);
 
@@ -20,7 +20,7 @@ export function NightTimesCard({ period }: { period: PrayerPeriod }): ReactNode 
   return (
     <View style={styles.card} testID="night-times">
       <GradientFill colors={GRADIENT_COLORS} />
-      <StarField />
+      <StarsBehindText />
       <ThemeProvider scheme="overlay">
         <CardPair>
           <NightTime title={t`Middle of the night`} instant={middle} />

@@ -19,6 +19,7 @@ import {
   Touchable,
 } from '../../ui';
 import { AlertModeButton, openPrayerAlert } from '../alerts';
+import { useIsStacked } from './use-is-stacked';
 
 const STATUS_STYLES = {
   past: { color: 'textSecondary', font: 'regular' },
@@ -67,6 +68,7 @@ function PrayerSummary({ time: { name, instant, day }, status, note }: PrayerRow
   const { formatTime } = useFormatter();
   const { timeZone } = useSavedLocation();
   const styles = useStyles();
+  const isStacked = useIsStacked();
   const textStyle = STATUS_STYLES[status];
   const isNext = status === 'next';
   const isEstimated = name in day.estimates;
@@ -90,18 +92,24 @@ function PrayerSummary({ time: { name, instant, day }, status, note }: PrayerRow
         color={textStyle.color}
         weight={isNext ? 'fill' : 'regular'}
       />
-      <Text variant="bodyLarge" {...textStyle}>
-        {prayerName}
-      </Text>
-      <View style={[styles.spacer, note !== undefined && styles.note]}>
-        {note !== undefined && (
-          <Text variant="micro" color={isNext ? 'primary' : 'accent'}>
-            {note}
+      <View style={isStacked ? styles.stackedContent : styles.content}>
+        <View style={styles.name}>
+          <Text variant="bodyLarge" {...textStyle}>
+            {prayerName}
           </Text>
-        )}
+          {note !== undefined && (
+            <Text variant="micro" color={isNext ? 'primary' : 'accent'}>
+              {note}
+            </Text>
+          )}
+        </View>
+        <View style={styles.time}>
+          {isEstimated && (
+            <Icon glyph={ApproximateEqualsIcon} color="accent" size={ICON_SIZE.small} />
+          )}
+          <ClockTime instant={instant} timeZone={timeZone} variant="bodyLarge" {...textStyle} />
+        </View>
       </View>
-      {isEstimated && <Icon glyph={ApproximateEqualsIcon} color="accent" size={ICON_SIZE.small} />}
-      <ClockTime instant={instant} timeZone={timeZone} variant="bodyLarge" {...textStyle} />
     </View>
   );
 }
@@ -114,13 +122,20 @@ const useStyles = createStylesHook((colors) => ({
     flex: 1,
     minHeight: SIZE.touchTarget,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
     columnGap: SPACING.md,
     paddingStart: SPACING.md,
     paddingEnd: SPACING.xs,
   },
-  spacer: { flex: 1, marginHorizontal: -SPACING.xs },
-  note: { minWidth: SIZE.row },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  stackedContent: { flex: 1, paddingVertical: SPACING.md },
+  name: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  time: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 }));

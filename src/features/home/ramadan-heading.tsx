@@ -26,7 +26,7 @@ export function RamadanHeading({ fast }: { fast: RamadanFast }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', marginTop: -SPACING.sm, marginBottom: -2 },
+  heading: { alignItems: 'center', marginTop: -SPACING.xs },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
