@@ -10,7 +10,6 @@ import { Image, StyleSheet } from 'react-native';
 import appIcon from '../../../assets/images/splash-icon.png';
 import packageManifest from '../../../package.json';
 import { useOpenLink } from '../../components';
-import { useFormatter } from '../../i18n';
 import {
   BrandCard,
   LinkRow,
@@ -76,7 +75,8 @@ export function AboutScreen(): ReactNode {
 
 function AppIdentity(): ReactNode {
   const { t } = useLingui();
-  const version = useFormatter().formatDigits(packageManifest.version);
+  // Always in Latin digits: the Arabic-Indic zero looks like the dots between the numbers.
+  const { version } = packageManifest;
   return (
     <BrandCard accessible style={styles.identity}>
       <Image aria-hidden source={appIcon} style={styles.icon} />

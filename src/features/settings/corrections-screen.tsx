@@ -46,7 +46,7 @@ export function CorrectionsScreen(): ReactNode {
       <ScreenScrollView>
         <Section
           title={t`Minutes to add or subtract`}
-          footnote={t`If your mosque’s timetable differs by a few minutes, correct it here. The change applies to every day.`}
+          footnote={t`If your mosque’s timetable differs by a few minutes, correct it here. The change applies to every day, and stays when you travel.`}
         >
           <RowGroup>
             {PRAYER_TIME_NAMES.map((name) => (

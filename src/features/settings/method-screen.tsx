@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
-import { PRAYER_ICONS, TimesPreview } from '../../components';
+import { TimesPreview } from '../../components';
 import {
   getCountryConvention,
   MAX_CUSTOM_DEGREES,
@@ -16,7 +16,6 @@ import {
   RadioRow,
   Row,
   RowGroup,
-  type RowLabelProps,
   Screen,
   ScreenHeader,
   ScreenScrollView,
@@ -45,16 +44,8 @@ export function MethodScreen(): ReactNode {
           <MethodSection title={t`Other methods`} methodIds={otherIds} />
           <MethodSection title={t`Your own method`} methodIds={['custom']}>
             <RowGroup>
-              <AngleRow
-                settingKey="customFajrDegrees"
-                icon={PRAYER_ICONS.fajr}
-                title={t`Fajr angle`}
-              />
-              <AngleRow
-                settingKey="customIshaDegrees"
-                icon={PRAYER_ICONS.isha}
-                title={t`Isha angle`}
-              />
+              <AngleRow settingKey="customFajrDegrees" title={t`Fajr angle`} />
+              <AngleRow settingKey="customIshaDegrees" title={t`Isha angle`} />
             </RowGroup>
           </MethodSection>
         </Deferred>
@@ -93,19 +84,20 @@ function MethodSection({ title, methodIds, children }: MethodSectionProps): Reac
   );
 }
 
-interface AngleRowProps extends RowLabelProps {
+interface AngleRowProps {
+  title: string;
   settingKey: 'customFajrDegrees' | 'customIshaDegrees';
 }
 
 /** Changing an angle also selects the custom method. */
-function AngleRow({ settingKey, ...label }: AngleRowProps): ReactNode {
+function AngleRow({ settingKey, title }: AngleRowProps): ReactNode {
   const { formatDegrees } = useFormatter();
   const { settings } = useStores();
   const degrees = useSetting('prayer')[settingKey];
   return (
-    <Row {...label}>
+    <Row title={title}>
       <Stepper
-        label={label.title}
+        label={title}
         value={degrees}
         valueText={formatDegrees(degrees, 1)}
         minimum={MIN_CUSTOM_DEGREES}
