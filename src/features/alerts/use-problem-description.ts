@@ -14,7 +14,7 @@ interface ProblemDescription {
 
 /** Returns null while every planned notification can be delivered. */
 export function useProblemDescription(): ProblemDescription | null {
-  const { t } = useLingui();
+  const { i18n, t } = useLingui();
   const { device, notifications } = useServices();
   const requestRefresh = useRequestAlertRefresh();
   const runSystemAction = useSystemAction();
@@ -42,7 +42,7 @@ export function useProblemDescription(): ProblemDescription | null {
         },
       };
     case 'channelMuted': {
-      const channelName = getChannelNames((message) => t(message))[problem.channel];
+      const channelName = getChannelNames(i18n)[problem.channel];
       return {
         title: t`Alerts are muted`,
         detail:

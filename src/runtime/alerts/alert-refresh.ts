@@ -24,7 +24,7 @@ async function refreshNotifications(
 ): Promise<DeliveryStatus | null> {
   const { services, stores, i18n } = context;
   const { clock, logger, notifications } = services;
-  await notifications.createChannels(getChannelNames((message) => i18n.t(message)));
+  await notifications.createChannels(getChannelNames(i18n));
   const scheduledRequests = await notifications.listScheduledRequests();
   const { location, isOnboardingComplete } = stores.settings.getState();
   if (location === null || !isOnboardingComplete) {
