@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const BUNDLE_DIRECTORY = 'output/build/_expo/static/js';
+const MAX_BUNDLE_BYTES = 13e6;
 const DEVELOPMENT_MODULE_PATTERN = /^\/?(dev|test|scripts|server)\/|^\/?src\/.*\.test\./;
 const PRODUCTION_MODULE_PATTERN = /^\/?src\/services\/phone\//;
 
@@ -25,7 +26,13 @@ function checkBundle(platform: string): void {
       `The ${platform} bundle contains development modules: ${developmentModules.join(', ')}`,
     );
   }
-  const megabytes = (statSync(bundlePath).size / 1e6).toFixed(1);
+  const byteCount = statSync(bundlePath).size;
+  if (byteCount > MAX_BUNDLE_BYTES) {
+    throw new Error(
+      `The ${platform} bundle must have at most ${MAX_BUNDLE_BYTES} bytes, has ${byteCount}`,
+    );
+  }
+  const megabytes = (byteCount / 1e6).toFixed(1);
   console.log(`${platform}: ${megabytes} MB of Hermes bytecode, ${sources.length} modules`);
 }
 

@@ -25,7 +25,7 @@ export interface CityTable {
   populations: number[];
   areaIndexes: number[];
   areas: CityArea[];
-  /** See `createIndexLine`. Apart from the Arabic keys, the Latin keys take one byte a character. */
+  /** See `createIndexLine`. */
   latinIndex: string;
   arabicIndex: string;
 }

@@ -4,6 +4,7 @@ import { type City, type CityTable, getCity } from './city-table';
 import {
   ALIAS_MARKER,
   createSearchKeys,
+  encodeKey,
   findIndexRows,
   hasArabicLetter,
   KEY_TERMINATOR,
@@ -24,7 +25,9 @@ const MATCH_KINDS = [
 function searchByName(table: CityTable, name: string): City[] {
   const index = hasArabicLetter(name) ? table.arabicIndex : table.latinIndex;
   const scoreByRow = new Map<number, number>();
-  const indexedKeys = createSearchKeys(name).filter((key) => index.includes(key));
+  const indexedKeys = createSearchKeys(name)
+    .map(encodeKey)
+    .filter((key) => index.includes(key));
   for (const key of indexedKeys) {
     for (const { prefix, suffix, weight } of MATCH_KINDS) {
       // Lines are in descending order of population, so the first matches are the best of their kind.

@@ -16,6 +16,17 @@ const ROW_MARKER = '#';
 // "ال", and its transliterations as a separate word: "Al Ain", "Ar Rass", "El Jadida".
 const ARTICLE_PATTERN = /(^| )(?:ال(?=\S)|(?:[ae](?:l|d|dh|n|r|s|sh|t|th|z)) )/g;
 
+// Hermes stores ASCII in one byte per character, so the index writes ا to ي as A to d.
+const ARABIC_LETTER_PATTERN = /[ا-ي]/g;
+const ASCII_OFFSET = 'A'.charCodeAt(0) - 'ا'.charCodeAt(0);
+
+/** Returns `key` as the index stores it. */
+export function encodeKey(key: string): string {
+  return key.replace(ARABIC_LETTER_PATTERN, (letter) =>
+    String.fromCharCode(letter.charCodeAt(0) + ASCII_OFFSET),
+  );
+}
+
 export function hasArabicLetter(text: string): boolean {
   return /[\u0600-\u06FF]/.test(text);
 }
@@ -34,8 +45,8 @@ export function createSearchKeys(text: string): string[] {
 
 export function createIndexLine(rowIndex: number, nameKeys: string[], aliasKeys: string[]): string {
   const markedKeys = [
-    ...nameKeys.map((key) => NAME_MARKER + key + KEY_TERMINATOR),
-    ...aliasKeys.map((key) => ALIAS_MARKER + key + KEY_TERMINATOR),
+    ...nameKeys.map((key) => NAME_MARKER + encodeKey(key) + KEY_TERMINATOR),
+    ...aliasKeys.map((key) => ALIAS_MARKER + encodeKey(key) + KEY_TERMINATOR),
   ];
   return markedKeys.length === 0 ? '' : `${markedKeys.join('')}${ROW_MARKER}${rowIndex}\n`;
 }
