@@ -89,9 +89,13 @@ export function createDateFormatter(
     if (firstDate === lastDate) {
       return lastText;
     }
-    const isOneMonth = formatMonth(firstDate, calendar) === formatMonth(lastDate, calendar);
-    const firstDay = getDateFields(firstDate, calendar, hijriAdjustmentDays).day;
-    return `${isOneMonth ? formatNumber(firstDay) : formatDate(firstDate, calendar)} – ${lastText}`;
+    const first = getDateFields(firstDate, calendar, hijriAdjustmentDays);
+    const last = getDateFields(lastDate, calendar, hijriAdjustmentDays);
+    if (first.year !== last.year) {
+      return `${formatDate(firstDate, calendar, options)} – ${lastText}`;
+    }
+    const isOneMonth = first.month === last.month;
+    return `${isOneMonth ? formatNumber(first.day) : formatDate(firstDate, calendar)} – ${lastText}`;
   };
 
   return {

@@ -56,3 +56,14 @@ it('puts no middle dot beside Arabic-Indic digits in English', () => {
     '١٠ Sha’ban,\u200E ١٨ January',
   );
 });
+
+it.each([
+  ['2027-01-03', '3 – 8 January 2027'],
+  ['2026-12-10', '10 December 2026 – 8 January 2027'],
+])('formats the range from %s to 2027-01-08 as %s', (firstDate, expectedText) => {
+  const { formatDateRange } = buildFormatter('en');
+
+  expect(formatDateRange(firstDate, '2027-01-08', 'gregorian', { includesYear: true })).toBe(
+    expectedText,
+  );
+});

@@ -22,7 +22,7 @@ export const OCCASION_TEXTS: Record<
   },
   lastTenNights: {
     name: msg`Last ten nights`,
-    explanation: msg`Laylat al-Qadr is among them. They begin at sunset.`,
+    explanation: msg`Laylat al-Qadr is among them. They begin at sunset on the twentieth.`,
   },
   eidAlFitr: {
     name: msg`Eid al-Fitr`,
