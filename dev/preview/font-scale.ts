@@ -20,22 +20,22 @@ function getMaxFontScale(element: HTMLElement): number {
 /** Enlarges text as a phone's text size setting does. */
 export function emulateFontScale(fontScale: number): void {
   Dimensions.get('window').fontScale = fontScale;
-  const scaledElements = new WeakSet<HTMLElement>();
 
+  // React replaces a scaled value when the text's style changes.
   function scaleElement(element: HTMLElement): void {
-    if (scaledElements.has(element)) {
-      return;
-    }
-    scaledElements.add(element);
     const scale = Math.min(fontScale, getMaxFontScale(element));
     const { style } = element;
-    style.fontSize = `calc(${style.fontSize || getComputedStyle(element).fontSize} * ${scale})`;
-    style.lineHeight &&= `calc(${style.lineHeight} * ${scale})`;
+    if (!style.fontSize.startsWith('calc')) {
+      style.fontSize = `calc(${style.fontSize || getComputedStyle(element).fontSize} * ${scale})`;
+    }
+    if (!style.lineHeight.startsWith('calc')) {
+      style.lineHeight &&= `calc(${style.lineHeight} * ${scale})`;
+    }
   }
 
   new MutationObserver(() => {
     document
       .querySelectorAll<HTMLElement>('[style*="font-size"], input, textarea')
       .forEach(scaleElement);
-  }).observe(document.body, { childList: true, subtree: true });
+  }).observe(document.body, { attributeFilter: ['style'], childList: true, subtree: true });
 }

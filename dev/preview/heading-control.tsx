@@ -1,15 +1,16 @@
 import { type CSSProperties, type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
-import type { Coordinates } from '../../src/domain/geography';
 import { clampNumber } from '../../src/domain/math';
 import { normalizeDegrees } from '../../src/domain/qibla';
+import type { SettingsStore } from '../../src/storage';
 import type { FakeServices } from '../stand-ins';
 import { FLAT_PITCH_DEGREES } from '../stand-ins/sensor-simulation';
 
 interface HeadingControlProps {
   services: FakeServices;
-  /** The saved location, whose magnetic field the sensors simulate. */
-  position: Coordinates | null;
+  /** The sensors simulate the magnetic field at its saved location. */
+  settings: SettingsStore;
 }
 
 const MAX_PITCH_DEGREES = 60;
@@ -38,7 +39,8 @@ function showOnWideWindow(popover: HTMLElement): () => void {
 }
 
 /** Turns the simulated phone with the arrow keys, or with sliders beside it on a wide window. */
-export function HeadingControl({ services: { motion }, position }: HeadingControlProps): ReactNode {
+export function HeadingControl({ services: { motion }, settings }: HeadingControlProps): ReactNode {
+  const position = useStore(settings, (state) => state.location);
   const { headingDegrees, pitchDegrees } = motion;
   const [attitude, setAttitude] = useState({ headingDegrees, pitchDegrees });
 

@@ -18,7 +18,6 @@ export function PreviewRoot({ runtime, services }: PreviewRootProps): ReactNode 
   const language = useDeferredValue(
     useStore(runtime.stores.settings, (settings) => settings.language),
   );
-  const savedLocation = useStore(runtime.stores.settings, (settings) => settings.location);
   const dir = language === 'ar' ? 'rtl' : 'ltr';
   useLayoutEffect(() => {
     Object.assign(document.documentElement, { dir, lang: language });
@@ -27,7 +26,7 @@ export function PreviewRoot({ runtime, services }: PreviewRootProps): ReactNode 
     <View style={styles.root} {...{ dir }}>
       <Root runtime={runtime} />
       <NotificationBanner services={services} />
-      <HeadingControl services={services} position={savedLocation} />
+      <HeadingControl services={services} settings={runtime.stores.settings} />
     </View>
   );
 }

@@ -14,6 +14,7 @@ import { createBrowserServices } from './browser-services';
 import { CameraScene } from './camera-scene';
 import { hideCanvasKitHeap } from './canvaskit-heap';
 import { emulateFontScale } from './font-scale';
+import { emulateNativeLatency } from './native-latency';
 import { PreviewRoot } from './preview-root';
 import { updateSafeAreaOnResize } from './safe-area';
 import { provideShareSheet } from './share-sheet';
@@ -78,6 +79,7 @@ export function startPreview(): void {
   if (eventCount !== undefined) {
     createStores(services).organizer.saveChanges({ events: createMixedSeries(eventCount) });
   }
+  emulateNativeLatency(services);
   services.logger.logError = console.warn;
   services.camera.picture = <CameraScene />;
   // `npm run measure` times the launch from here, which leaves out the stand-ins' own setup.
