@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from 'expo-router';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useDeferredValue, useMemo, useSyncExternalStore } from 'react';
 
 import { getLocalDate, type IsoDate, MS_PER_MINUTE } from '../domain/time';
 import { useServices } from '../services';
@@ -7,7 +7,8 @@ import { useIsForeground, useStores } from '../storage';
 
 /** Returns whether the screen is focused and the app is in the foreground. */
 export function useIsScreenVisible(): boolean {
-  const isFocused = useIsFocused();
+  // Deferred, so that starting and stopping a screen's work does not delay the navigation.
+  const isFocused = useDeferredValue(useIsFocused());
   return useIsForeground() && isFocused;
 }
 

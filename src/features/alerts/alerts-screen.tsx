@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { type ReactNode, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { DiscardSheet } from '../../components';
 import {
@@ -14,13 +14,12 @@ import {
 import { useServices } from '../../services';
 import { useAlertSettings, useStores } from '../../storage';
 import {
+  ActionFooter,
   Button,
   closeScreen,
   ContentColumn,
   Screen,
   ScreenHeader,
-  SPACING,
-  useBottomPadding,
   useShowToast,
 } from '../../ui';
 import { AndroidAlertHelp, IosAlertHelp } from './alert-help';
@@ -33,7 +32,6 @@ export function AlertsScreen(): ReactNode {
   const { device } = useServices();
   const { alertSettings } = useStores();
   const showToast = useShowToast();
-  const bottomPadding = useBottomPadding();
   const { scrollViewRef, scrollToCard } = useCardScroll();
   const parameters = useLocalSearchParams();
   const savedSettings = useAlertSettings();
@@ -80,14 +78,10 @@ export function AlertsScreen(): ReactNode {
           )}
         </ContentColumn>
       </ScrollView>
-      <ContentColumn style={[styles.footer, bottomPadding]}>
+      <ActionFooter>
         <Button label={t`Save`} onPress={saveDraft} />
-      </ContentColumn>
+      </ActionFooter>
       <DiscardSheet hasUnsavedChanges={!areAlertSettingsEqual(draft, savedSettings)} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingTop: SPACING.sm },
-});

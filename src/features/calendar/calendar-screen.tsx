@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TabularCalendarNote, useToday } from '../../components';
 import { OrganizerError } from '../../components/events';
+import type { IsoDate } from '../../domain/time';
 import { useOrganizer, usePhoneTimeZone } from '../../storage';
 import { Deferred, GroupItem, Screen, ScreenList, SPACING } from '../../ui';
 import { AgendaRow } from './agenda-row';
@@ -14,39 +15,49 @@ import { useAgenda } from './use-agenda';
 import { useSelectedDate } from './use-selected-date';
 
 export function CalendarScreen(): ReactNode {
-  const { status } = useOrganizer();
   const today = useToday(usePhoneTimeZone());
   const [date, selectDate] = useSelectedDate(today);
-  // The grid marks a pressed day at once, and the list follows.
-  const listDate = useDeferredValue(date);
-  const items = useAgenda(listDate, today);
   return (
     <Screen>
       <CalendarHeader date={date} onSelect={selectDate} />
       <Deferred>
-        <ScreenList
-          data={items}
-          keyExtractor={(item) => item.key}
-          getItemType={(item) => item.kind}
-          renderItem={({ item, index }) => (
-            <GroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-              <AgendaRow item={item} date={listDate} today={today} />
-            </GroupItem>
-          )}
-          ListHeaderComponent={
-            <View style={styles.header}>
-              {status === 'failed' && <OrganizerError isCompact />}
-              <MonthCard date={date} onSelect={selectDate} />
-              <TabularCalendarNote date={date} />
-              <DayHeading date={date} today={today} onSelect={selectDate} />
-            </View>
-          }
-          ListFooterComponent={
-            status === 'ready' ? <DayFooter date={listDate} items={items} /> : null
-          }
-        />
+        <MonthAndAgenda date={date} today={today} onSelect={selectDate} />{' '}
       </Deferred>
     </Screen>
+  );
+}
+
+interface MonthAndAgendaProps {
+  date: IsoDate;
+  today: IsoDate;
+  onSelect: (date: IsoDate) => void;
+}
+
+function MonthAndAgenda({ date, today, onSelect }: MonthAndAgendaProps): ReactNode {
+  const { status } = useOrganizer();
+  // The grid marks a pressed day at once, and the list follows.
+  const listDate = useDeferredValue(date);
+  const items = useAgenda(listDate, today);
+  return (
+    <ScreenList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.kind}
+      renderItem={({ item, index }) => (
+        <GroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+          <AgendaRow item={item} date={listDate} today={today} />
+        </GroupItem>
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {status === 'failed' && <OrganizerError isCompact />}
+          <MonthCard date={date} onSelect={onSelect} />
+          <TabularCalendarNote date={date} />
+          <DayHeading date={date} today={today} onSelect={onSelect} />
+        </View>
+      }
+      ListFooterComponent={status === 'ready' ? <DayFooter date={listDate} items={items} /> : null}
+    />
   );
 }
 

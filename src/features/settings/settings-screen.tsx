@@ -3,7 +3,15 @@ import { router } from 'expo-router';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactNode } from 'react';
 
-import { LinkRow, RowGroup, Screen, ScreenScrollView, Section, TabHeader } from '../../ui';
+import {
+  Deferred,
+  LinkRow,
+  RowGroup,
+  Screen,
+  ScreenScrollView,
+  Section,
+  TabHeader,
+} from '../../ui';
 import { AlertsRow } from '../alerts';
 import { BackupRow } from '../backup';
 import { PremiumSection } from '../premium';
@@ -22,42 +30,51 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t`Settings`} />
-      <ScreenScrollView>
-        <Section title={t`Prayer times`}>
-          <RowGroup>
-            <LocationRow />
-            <MethodRow />
-            <AsrSchoolRow />
-            <HighLatitudeRow />
-            <CorrectionsRow />
-            <AlertsRow />
-          </RowGroup>
-        </Section>
-        <Section title={t`Calendar`}>
-          <RowGroup>
-            <HijriAdjustmentRow />
-            <FirstWeekdayRow />
-            <BackupRow />
-          </RowGroup>
-        </Section>
-        <Section title={t`Display`}>
-          <RowGroup>
-            <LanguageRow />
-            <DigitsRow />
-            <TimeFormatRow />
-            <AppearanceRow />
-          </RowGroup>
-        </Section>
-        <PremiumSection />
-        <RowGroup>
-          <LinkRow
-            icon={InfoIcon}
-            title={t`About and privacy`}
-            onPress={() => router.push('/settings/about')}
-            testID="about"
-          />
-        </RowGroup>
-      </ScreenScrollView>
+      <Deferred>
+        <SettingsSections />
+      </Deferred>
     </Screen>
+  );
+}
+
+function SettingsSections(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <ScreenScrollView>
+      <Section title={t`Prayer times`}>
+        <RowGroup>
+          <LocationRow />
+          <MethodRow />
+          <AsrSchoolRow />
+          <HighLatitudeRow />
+          <CorrectionsRow />
+          <AlertsRow />
+        </RowGroup>
+      </Section>
+      <Section title={t`Calendar`}>
+        <RowGroup>
+          <HijriAdjustmentRow />
+          <FirstWeekdayRow />
+          <BackupRow />
+        </RowGroup>
+      </Section>
+      <Section title={t`Display`}>
+        <RowGroup>
+          <LanguageRow />
+          <DigitsRow />
+          <TimeFormatRow />
+          <AppearanceRow />
+        </RowGroup>
+      </Section>
+      <PremiumSection />
+      <RowGroup>
+        <LinkRow
+          icon={InfoIcon}
+          title={t`About and privacy`}
+          onPress={() => router.push('/settings/about')}
+          testID="about"
+        />
+      </RowGroup>
+    </ScreenScrollView>
   );
 }

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CalendarSwitch, MonthPicker, PickerHeader, useToday } from '../../components';
@@ -30,6 +30,9 @@ export function TimetableScreen(): ReactNode {
     () => listMonthDates(dateInMonth, calendar, hijriAdjustmentDays),
     [dateInMonth, calendar, hijriAdjustmentDays],
   );
+  // The title names another month at once, and the table follows.
+  const tableDates = useDeferredValue(dates);
+  const tableCalendar = useDeferredValue(calendar);
 
   function stepMonth(monthCount: number): void {
     setDateInMonth(addMonths(dateInMonth, monthCount, calendar, hijriAdjustmentDays));
@@ -51,7 +54,7 @@ export function TimetableScreen(): ReactNode {
         />
       </ContentColumn>
       <Deferred>
-        <MonthTable dates={dates} calendar={calendar} today={today} onSwipe={stepMonth} />
+        <MonthTable dates={tableDates} calendar={tableCalendar} today={today} onSwipe={stepMonth} />
       </Deferred>
       <Sheet {...picker} title={t`Choose a month`}>
         <MonthPicker

@@ -18,23 +18,29 @@ export function ToolsScreen(): ReactNode {
     <Screen>
       <TabHeader title={t`Tools`} />
       <Deferred>
-        <ScreenScrollView>
-          <QuranHeroCard />
-          <CardPair>
-            <MoonTile />
-            <OccasionsTile />
-          </CardPair>
-          <CardPair>
-            <FootballTile />
-            <QiblaTile />
-          </CardPair>
-          <StudioCard />
-          <CardPair>
-            <TimetableTile />
-            <TasksTile />
-          </CardPair>
-        </ScreenScrollView>
+        <ToolGrid />
       </Deferred>
     </Screen>
+  );
+}
+
+function ToolGrid(): ReactNode {
+  return (
+    <ScreenScrollView>
+      <QuranHeroCard />
+      <CardPair>
+        <MoonTile />
+        <OccasionsTile />
+      </CardPair>
+      <CardPair>
+        <FootballTile />
+        <QiblaTile />
+      </CardPair>
+      <StudioCard />
+      <CardPair>
+        <TimetableTile />
+        <TasksTile />
+      </CardPair>
+    </ScreenScrollView>
   );
 }

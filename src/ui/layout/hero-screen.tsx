@@ -60,7 +60,7 @@ export function HeroScreen({
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  backdrop: { position: 'absolute', top: 0, width: '100%' },
+  backdrop: { position: 'absolute', top: 0, width: '100%', height: '100%', overflow: 'hidden' },
   flexible: { flexGrow: 1 },
   panel: {
     paddingTop: SPACING.lg,

@@ -3,7 +3,6 @@ import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   type AnimatedStyle,
-  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withSpring,
@@ -38,29 +37,27 @@ export function useIsSheetMounted(isOpen: boolean): boolean {
   return isMounted;
 }
 
-/** Reanimated skips these transitions when the system's Reduce Motion is on. */
-function useOpenFraction(isOpen: boolean): SharedValue<number> {
-  const openFraction = useSharedValue(0);
-  useEffect(() => {
-    openFraction.set(isOpen ? withSpring(1, SPRING) : withTiming(0, { duration: TRANSITION_MS }));
-  }, [isOpen, openFraction]);
-  return openFraction;
-}
-
 export function useScrimStyle(isOpen: boolean): AnimatedStyle<ViewStyle> {
-  const openFraction = useOpenFraction(isOpen);
-  return useAnimatedStyle(() => ({ opacity: openFraction.get() }));
+  const opacity = useSharedValue(0);
+  useEffect(() => {
+    opacity.set(withTiming(Number(isOpen), { duration: TRANSITION_MS }));
+  }, [isOpen, opacity]);
+  return useAnimatedStyle(() => ({ opacity: opacity.get() }));
 }
 
+/** Reanimated skips these transitions when the system's Reduce Motion is on. */
 export function usePanelMotion(isOpen: boolean, onClose: () => void): PanelMotion {
-  const openFraction = useOpenFraction(isOpen);
+  const openFraction = useSharedValue(0);
   const dragDistance = useSharedValue(0);
 
   useEffect(() => {
     if (isOpen) {
       dragDistance.set(0);
+      openFraction.set(withSpring(1, SPRING));
+      return;
     }
-  }, [isOpen, dragDistance]);
+    openFraction.set(withTiming(0, { duration: TRANSITION_MS }));
+  }, [isOpen, openFraction, dragDistance]);
 
   const dragGesture = Gesture.Pan()
     .onChange(({ translationY }) => dragDistance.set(Math.max(translationY, 0)))

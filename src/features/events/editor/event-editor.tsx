@@ -21,6 +21,7 @@ import { ConflictSheet } from './conflicts/conflict-sheet';
 import { RecurrenceSection } from './recurrence/recurrence-section';
 import { ReminderSection } from './reminders/reminder-section';
 import { ScheduleSection } from './schedule/schedule-section';
+import { useDeferredAction } from './use-deferred-action';
 import { useEventForm } from './use-event-form';
 import { useSaveEvent } from './use-save-event';
 
@@ -69,6 +70,9 @@ export function EventEditor({ initialDraft, target }: EventEditorProps): ReactNo
     openConflictSheet();
   }
 
+  // The conflict check reads every stored event.
+  const [isSubmitting, requestSubmit] = useDeferredAction(submitForm);
+
   return (
     <Screen>
       <ScreenHeader title={target ? t`Edit event` : t`New event`} isModal>
@@ -76,7 +80,8 @@ export function EventEditor({ initialDraft, target }: EventEditorProps): ReactNo
           label={t`Save`}
           isCompact
           isBusy={isLoading}
-          onPress={submitForm}
+          isDisabled={isSubmitting}
+          onPress={requestSubmit}
           testID="save-event"
         />
       </ScreenHeader>

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { useFirstWeekday } from '../../../../components';
 import {
@@ -22,6 +22,7 @@ export function RecurrencePicker({ form: { draft, updateDraft } }: FormSectionPr
   const firstWeekday = useFirstWeekday();
   const { hijriAdjustmentDays } = useSetting('prayer');
   const { date, calendar, pattern } = draft;
+  const showsDetails = useDeferredValue(pattern !== null);
 
   function selectFrequency(frequency: FrequencyOption): void {
     if (frequency === 'never') {
@@ -49,7 +50,7 @@ export function RecurrencePicker({ form: { draft, updateDraft } }: FormSectionPr
         onSelect={selectFrequency}
         testID="frequency"
       />
-      {pattern && (
+      {showsDetails && pattern && (
         <>
           <PatternDaysPicker
             pattern={pattern}

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { CalendarSwitch, DateRow, useToday } from '../../../../components';
@@ -23,6 +23,8 @@ export function RecurrenceSection({ form }: FormSectionProps): ReactNode {
   const [sheet, openSheet] = useSheetState();
   const { draft, errors, updateDraft } = form;
   const { event, date: startDate } = form.firstOccurrence;
+  // These rows lie under the picker while the pattern changes.
+  const pattern = useDeferredValue(draft.pattern);
   const summary = describeRecurrence(i18n, formatter, event);
   return (
     <View>
@@ -34,9 +36,9 @@ export function RecurrenceSection({ form }: FormSectionProps): ReactNode {
           onPress={openSheet}
           testID="repeat"
         />
-        {draft.pattern && (
+        {pattern && (
           <GroupPanel>
-            {dependsOnCalendar(draft.pattern) && (
+            {dependsOnCalendar(pattern) && (
               <CalendarSwitch
                 calendar={draft.calendar}
                 onChange={(calendar) => updateDraft({ calendar })}
@@ -45,7 +47,7 @@ export function RecurrenceSection({ form }: FormSectionProps): ReactNode {
             <NextDates event={event} date={startDate > today ? startDate : today} />
           </GroupPanel>
         )}
-        {draft.pattern && (
+        {pattern && (
           <DateRow
             icon={FlagIcon}
             title={t`Repeat until`}
