@@ -18,10 +18,10 @@ export function useStoreValue<State, Value>(
   const [, setChangeCount] = useState(0);
 
   function subscribeToChanges(renderNow: () => void): () => void {
-    return store.subscribe((state, previousState) => {
+    return store.subscribe(() => {
       if (isScreenFocused()) {
         renderNow();
-      } else if (selectValue(state) !== selectValue(previousState)) {
+      } else {
         startTransition(() => setChangeCount((count) => count + 1));
       }
     });

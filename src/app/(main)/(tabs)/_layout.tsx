@@ -5,13 +5,27 @@ import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
-import type { ReactNode } from 'react';
+import { type ReactNode, startTransition, useEffect, useState } from 'react';
 
 import { renderScreen, TabBar, useTheme } from '../../../ui';
+
+// Longer than the start-up, including the loading of the events.
+const CALENDAR_PRELOAD_DELAY_MS = 2000;
 
 export default function TabsLayout(): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const [isCalendarLazy, setIsCalendarLazy] = useState(true);
+
+  // The calendar is the costliest tab, so it mounts while the user reads Home.
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => startTransition(() => setIsCalendarLazy(false)),
+      CALENDAR_PRELOAD_DELAY_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   const tabs = [
     { name: 'index', label: t`Home`, icon: MosqueIcon },
     { name: 'calendar', label: t`Calendar`, icon: CalendarDotsIcon },
@@ -32,7 +46,11 @@ export default function TabsLayout(): ReactNode {
       )}
     >
       {tabs.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{ lazy: name !== 'calendar' || isCalendarLazy }}
+        />
       ))}
     </Tabs>
   );
