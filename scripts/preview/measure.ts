@@ -84,29 +84,38 @@ function getMedianMs(sessions: Timings[], name: string, key: keyof Timing): numb
   );
 }
 
-async function printReport(): Promise<void> {
+function printReport(sessionsByEventCount: Map<number, Timings[]>): void {
+  const report: Record<string, Record<string, string>> = {};
+  for (const [eventCount, sessions] of sessionsByEventCount) {
+    for (const name of getElement(sessions, 0).keys()) {
+      const medians = (['responseMs', 'contentMs', 'longestTaskMs'] as const).map((key) =>
+        getMedianMs(sessions, name, key).toFixed(0),
+      );
+      report[name] = { ...report[name], [`${eventCount} events`]: medians.join(' / ') };
+    }
+  }
+  console.log('Milliseconds to the next frame / to the complete content / of the longest task');
+  console.table(report);
+}
+
+async function measureInteractions(): Promise<void> {
   const server = await startPreviewServer(options.url);
   const browser = await chromium.launch(getLaunchOptions());
-  const report: Record<string, Record<string, string>> = {};
+  const sessionsByEventCount = new Map<number, Timings[]>(
+    options.events.split(',').map((eventCount) => [Number(eventCount), []]),
+  );
   try {
-    for (const eventCount of options.events.split(',')) {
-      const sessions: Timings[] = [];
-      for (const runIndex of createRange(Number(options.runs))) {
-        sessions[runIndex] = await measureSession(browser, server.url, Number(eventCount));
-      }
-      for (const name of getElement(sessions, 0).keys()) {
-        const medians = (['responseMs', 'contentMs', 'longestTaskMs'] as const).map((key) =>
-          getMedianMs(sessions, name, key).toFixed(0),
-        );
-        report[name] = { ...report[name], [`${eventCount} events`]: medians.join(' / ') };
+    // The event counts alternate, so that a change in the machine's speed affects them alike.
+    for (const runIndex of createRange(Number(options.runs))) {
+      for (const [eventCount, sessions] of sessionsByEventCount) {
+        sessions[runIndex] = await measureSession(browser, server.url, eventCount);
       }
     }
   } finally {
-    console.log('Milliseconds to the next frame / to the complete content / of the longest task');
-    console.table(report);
     await browser.close();
     await server.close();
   }
+  printReport(sessionsByEventCount);
 }
 
-void printReport();
+void measureInteractions();
