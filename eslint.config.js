@@ -138,6 +138,10 @@ module.exports = defineConfig(
         'navigator',
         'location',
       ],
+      'no-restricted-imports': [
+        'error',
+        { name: 'zustand', importNames: ['useStore'], message: 'Use useStoreValue.' },
+      ],
       'no-restricted-syntax': ['error', ...PHONE_RESTRICTIONS, CLOCK_RESTRICTION],
     },
   },

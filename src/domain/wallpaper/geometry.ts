@@ -17,7 +17,7 @@ export const SAFE_ZONES = { top: 0.3, bottom: 0.15 };
 const MIN_SCENE_SIZE: Size = { width: 390, height: 780 };
 
 /** Returns the number of pixels per scene unit. The layout and the backgrounds use scene units. */
-export function getSceneScale({ width, height }: Size): number {
+function getSceneScale({ width, height }: Size): number {
   return Math.min(width / MIN_SCENE_SIZE.width, height / MIN_SCENE_SIZE.height);
 }
 

@@ -4,11 +4,10 @@ import { HourglassIcon } from 'phosphor-react-native/src/icons/Hourglass';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { ShieldWarningIcon } from 'phosphor-react-native/src/icons/ShieldWarning';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import type { NotificationChannel } from '../../domain/alerts';
 import { useFormatter } from '../../i18n';
-import { useSetting, useStores } from '../../storage';
+import { useSetting, useStores, useStoreState } from '../../storage';
 import { StatusCard } from './status-card';
 import { useProblemDescription } from './use-problem-description';
 import { useSendTestAlert } from './use-send-test-alert';
@@ -20,7 +19,7 @@ export function AlertStatus({ testChannel }: { testChannel: NotificationChannel 
   const { t } = useLingui();
   const { formatDate } = useFormatter();
   const calendar = useSetting('primaryCalendar');
-  const status = useStore(useStores().deliveryStatus);
+  const status = useStoreState(useStores().deliveryStatus);
   const problem = useProblemDescription();
   const sendTestAlert = useSendTestAlert();
 

@@ -2,12 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import { FloppyDiskIcon } from 'phosphor-react-native/src/icons/FloppyDisk';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { type ReactNode, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { MAX_EVENT_COUNT } from '../../domain/icalendar';
 import { getLocalDate } from '../../domain/time';
 import { type TextFile, useServices } from '../../services';
-import { useOrganizer, usePhoneTimeZone, useStores } from '../../storage';
+import { useOrganizer, usePhoneTimeZone, useStores, useStoreValue } from '../../storage';
 import { BACKUP_MIME_TYPE, writeBackup } from '../../storage/backup';
 import { Banner, Button } from '../../ui';
 import { ShareFailureBanner } from './export/share-failure-banner';
@@ -26,7 +25,7 @@ export function SaveBackupCard(): ReactNode {
   const counts = useRecordCounts({
     events: isLoaded ? organizer.events : null,
     tasks: isLoaded ? organizer.tasks : null,
-    bookmarks: useStore(stores.quran, ({ bookmarks }) => bookmarks),
+    bookmarks: useStoreValue(stores.quran, ({ bookmarks }) => bookmarks),
   });
   const { status, shareFile } = useFileSharing(BACKUP_MIME_TYPE);
   const [isOverLimit, setIsOverLimit] = useState(false);

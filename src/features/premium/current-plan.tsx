@@ -2,14 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import { CreditCardIcon } from 'phosphor-react-native/src/icons/CreditCard';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { type Entitlement, LIFETIME_PRODUCT_ID } from '../../../contract/entitlements';
 import { useNow, useOpenLink } from '../../components';
 import { getLocalDate } from '../../domain/time';
 import { useFormatter } from '../../i18n';
 import { useServices } from '../../services';
-import { usePhoneTimeZone, useStores } from '../../storage';
+import { usePhoneTimeZone, useStores, useStoreValue } from '../../storage';
 import { LinkRow, Row, RowGroup } from '../../ui';
 import { PLAN_NAMES, useStoreName } from './plan-text';
 
@@ -23,7 +22,10 @@ export function CurrentPlan(): ReactNode {
   const { platform } = useServices().device;
   const { openUrl } = useOpenLink();
   const storeName = useStoreName();
-  const entitlement = useStore(useStores().entitlement, (cache) => cache.purchase?.entitlement);
+  const entitlement = useStoreValue(
+    useStores().entitlement,
+    (cache) => cache.purchase?.entitlement,
+  );
   if (entitlement === undefined) {
     return null;
   }

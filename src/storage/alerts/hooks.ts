@@ -1,20 +1,20 @@
 import { useCallback } from 'react';
-import { useStore } from 'zustand';
 
 import type { AlertSettings, DeliveryProblem } from '../../domain/alerts';
 import { useStores } from '../store-hooks';
+import { useStoreState, useStoreValue } from '../use-store-value';
 import type { AdhanPlayback } from '.';
 
 export function useAlertSettings(): AlertSettings {
-  return useStore(useStores().alertSettings);
+  return useStoreState(useStores().alertSettings);
 }
 
 export function useDeliveryProblem(): DeliveryProblem | null {
-  return useStore(useStores().deliveryStatus, (status) => status?.problem ?? null);
+  return useStoreValue(useStores().deliveryStatus, (status) => status?.problem ?? null);
 }
 
 export function useAdhanPlayback(): AdhanPlayback {
-  return useStore(useStores().adhan, ({ playback }) => playback);
+  return useStoreValue(useStores().adhan, ({ playback }) => playback);
 }
 
 /** Returns a stable function that asks the runtime to refresh the notifications. */

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
 import type { ExpansionContext } from '../../domain/events';
 import { usePhoneTimeZone, useSavedLocation, useSetting, useStores } from '../store-hooks';
+import { useStoreState } from '../use-store-value';
 import { getSharedExpansionContext } from './expansion-context';
 import type { OrganizerState } from './organizer-store';
 
@@ -12,7 +12,7 @@ export function useOrganizer(): OrganizerState {
   useEffect(() => {
     void organizer.loadRecords();
   }, [organizer]);
-  return useStore(organizer);
+  return useStoreState(organizer);
 }
 
 export function useExpansionContext(): ExpansionContext {

@@ -1,13 +1,12 @@
-import { useStore } from 'zustand';
-
 import { getPremiumStatus, type PremiumStatus } from '../../domain/premium';
 import { useServices } from '../../services';
 import { useStores } from '../store-hooks';
+import { useStoreValue } from '../use-store-value';
 
 /** Needs no timer: the check at each return to the foreground updates the store. */
 export function usePremiumStatus(): PremiumStatus {
   const { clock } = useServices();
-  return useStore(useStores().entitlement, (cache) => getPremiumStatus(cache, clock.getNow()));
+  return useStoreValue(useStores().entitlement, (cache) => getPremiumStatus(cache, clock.getNow()));
 }
 
 export function useIsPremium(): boolean {

@@ -1,8 +1,7 @@
-import { useStore } from 'zustand';
-
 import { useStores } from '../store-hooks';
+import { useStoreValue } from '../use-store-value';
 import type { QuranState } from './quran-schema';
 
 export function useQuranState<Key extends keyof QuranState>(key: Key): QuranState[Key] {
-  return useStore(useStores().quran, (state) => state[key]);
+  return useStoreValue(useStores().quran, (state) => state[key]);
 }

@@ -1,23 +1,22 @@
-import { useStore } from 'zustand';
-
 import { isIsoDate, type IsoDate } from '../../domain/time';
 import type { WallpaperConfig } from '../../domain/wallpaper';
 import { useStores } from '../store-hooks';
+import { useStoreState, useStoreValue } from '../use-store-value';
 
 export function useWallpaperConfig(): WallpaperConfig {
-  return useStore(useStores().wallpaper);
+  return useStoreState(useStores().wallpaper);
 }
 
 /** Returns the number of stored images for `today` and later dates. */
 export function useReadyImageCount(today: IsoDate): number {
-  return useStore(
+  return useStoreValue(
     useStores().wallpaperImages,
     ({ digests }) => Object.keys(digests).filter((name) => isIsoDate(name) && name >= today).length,
   );
 }
 
 export function useHasWallpaperRefreshFailed(): boolean {
-  return useStore(useStores().hasWallpaperRefreshFailed);
+  return useStoreState(useStores().hasWallpaperRefreshFailed);
 }
 
 /** Returns the props with which the root view counts every touch event in the app. */
