@@ -4,7 +4,7 @@ import { advanceTime, pressButton, pressControl, renderApp } from '../../test/su
 
 const FOUR_HOURS_MS = 4 * 3_600_000;
 
-it('catches up when its tab is shown again', async () => {
+it('shows the current time when its tab is shown again', async () => {
   const runtime = await renderApp();
   await pressControl('tab', 'Settings');
   await advanceTime(runtime, FOUR_HOURS_MS);
@@ -14,7 +14,7 @@ it('catches up when its tab is shown again', async () => {
   expect(screen.getByRole('timer')).toHaveAccessibleName(/^Isha in/);
 });
 
-it('catches up when the screen above it closes', async () => {
+it('shows the current time when the screen above it closes', async () => {
   const runtime = await renderApp();
   await pressButton('Location: Riyadh');
   await advanceTime(runtime, FOUR_HOURS_MS);

@@ -29,7 +29,7 @@ it.each([
   [202, 11],
   [501, 25],
   [502, 26],
-])('heads page %i with juz %i', (pageNumber, expectedJuzNumber) => {
+])('gives page %i the juz number %i', (pageNumber, expectedJuzNumber) => {
   expect(getPageJuzNumber(loadQuranMetadata(), pageNumber)).toBe(expectedJuzNumber);
 });
 

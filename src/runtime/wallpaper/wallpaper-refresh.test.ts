@@ -2,48 +2,21 @@ import { AppState, Keyboard } from 'react-native';
 
 import { ISTANBUL } from '../../../dev/scenarios/locations';
 import { buildEvent } from '../../../dev/scenarios/sample-events';
+import { returnToForeground, setAppState, startRuntime } from '../../../test/support/runtime';
 import {
-  returnToForeground,
-  setAppState,
-  startRuntime,
-  startScenarioRuntime,
-} from '../../../test/support/runtime';
-import { TINY_PIXEL_SIZE } from '../../../test/support/wallpaper';
+  completeRefresh,
+  IDLE_DELAY_MS,
+  renderTodayImage,
+  startRefresh,
+  TODAY,
+  waitForRefresh,
+} from '../../../test/support/wallpaper-refresh';
 
-const TODAY = '2027-01-18';
 const TOMORROW_INSTANT = new Date('2027-01-19T00:10:00+03:00');
-const IDLE_DELAY_MS = 4000;
 
 beforeEach(() => {
   jest.useFakeTimers();
 });
-
-function startRefresh({ config = {}, configureServices = jest.fn(), ...scenario } = {}) {
-  return startScenarioRuntime({
-    ...scenario,
-    seedStores: ({ wallpaper }) => wallpaper.updateState({ isDailyRefreshOn: true, ...config }),
-    configureServices: (services) => {
-      services.lockScreen.pixelSize = TINY_PIXEL_SIZE;
-      configureServices(services);
-    },
-  });
-}
-
-function waitForRefresh() {
-  return jest.advanceTimersByTimeAsync(20 * IDLE_DELAY_MS);
-}
-
-/** Returns a runtime whose images are all current, with an empty record of writes. */
-async function completeRefresh(options) {
-  const runtime = startRefresh(options);
-  await waitForRefresh();
-  runtime.services.lockScreen.writtenNames = [];
-  return runtime;
-}
-
-async function renderTodayImage(options) {
-  return (await completeRefresh(options)).services.lockScreen.images.get(TODAY);
-}
 
 describe('images', () => {
   it('keeps 14 dated images and an undated one', async () => {
@@ -200,79 +173,6 @@ describe('timing', () => {
     await refreshInBackground();
 
     expect(services.lockScreen.images.size).toBe(15);
-  });
-});
-
-describe('a premium background', () => {
-  const config = { backgroundId: 'dunes', freeBackgroundId: 'dawn' };
-  const grantPremium = ({ billing }) => billing.grantPremium();
-
-  it('gives way to the last free one without Premium', async () => {
-    const freeImage = await renderTodayImage({ config: { backgroundId: 'dawn' } });
-
-    expect(await renderTodayImage({ config })).toEqual(freeImage);
-  });
-
-  it('is used with Premium', async () => {
-    const freeImage = await renderTodayImage({ config });
-
-    expect(await renderTodayImage({ config, configureServices: grantPremium })).not.toEqual(
-      freeImage,
-    );
-  });
-
-  it('is replaced in every image when Premium ends', async () => {
-    const { services } = await completeRefresh({ config, configureServices: grantPremium });
-
-    services.billing.check = { status: 'none' };
-    await returnToForeground();
-    await waitForRefresh();
-
-    expect(services.lockScreen.writtenNames).toHaveLength(15);
-  });
-
-  describe('in the background task', () => {
-    async function leaveAppUntil(date, wallpaperConfig) {
-      const runtime = await completeRefresh({
-        config: wallpaperConfig,
-        configureServices: grantPremium,
-      });
-      await setAppState('background');
-      await waitForRefresh();
-      runtime.services.clock.fixedInstant = new Date(`${date}T15:00:00+03:00`);
-      return runtime;
-    }
-
-    it('is kept after the offline grace period', async () => {
-      const { services, refreshInBackground } = await leaveAppUntil('2027-01-26', config);
-
-      await refreshInBackground();
-
-      expect(services.lockScreen.writtenNames).not.toContain('2027-01-26');
-    });
-
-    it.each([
-      [1, 'on the last day of the grace period', '2027-01-24', config],
-      [0, 'earlier in the grace period', '2027-01-23', config],
-      [0, 'while the refresh is off', '2027-01-24', { ...config, isDailyRefreshOn: false }],
-      [0, 'while a free one is selected', '2027-01-24', { backgroundId: 'dawn' }],
-    ])('causes %d entitlement check %s', async (expectedCount, _case, date, wallpaperConfig) => {
-      const { services, refreshInBackground } = await leaveAppUntil(date, wallpaperConfig);
-      const getEntitlement = jest.spyOn(services.billing, 'getEntitlement');
-
-      await refreshInBackground();
-
-      expect(getEntitlement).toHaveBeenCalledTimes(expectedCount);
-    });
-
-    it('does not block the refresh if the store never answers', async () => {
-      const { services, refreshInBackground } = await leaveAppUntil('2027-01-24', config);
-      services.billing.getEntitlement = () => new Promise(() => undefined);
-
-      await Promise.all([refreshInBackground(), waitForRefresh()]);
-
-      expect(services.lockScreen.writtenNames).toContain('2027-02-06');
-    });
   });
 });
 

@@ -58,7 +58,7 @@ describe('saving', () => {
     expect(screen.getByText('On 1 Ramadan 1449 (28 January 2028)')).toBeVisible();
   });
 
-  it('counts the conflicting events that the sheet has no room for', async () => {
+  it('counts the conflicting events beyond the sheet’s row limit', async () => {
     const events = [...'abcdef'].map((id) => buildEvent({ id, time: buildFixedTime('14:00', 30) }));
     const runtime = await openNewEvent({}, events);
 
